@@ -1,0 +1,43 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = process.env.APP_ID ?? 'org.example.martialartscenter';
+
+const config: ExpoConfig = {
+  name: process.env.CENTER_NAME ?? 'Martial Arts Center',
+  slug: 'martial-arts-center',
+  version: '1.0.0',
+  scheme: 'martialarts',
+  userInterfaceStyle: 'light',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    // expo-brightness asks for this, but only to change the system's brightness, not the app's.
+    blockedPermissions: [
+      'android.permission.WRITE_SETTINGS',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single' },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    'expo-font',
+    'expo-iap',
+    'expo-local-authentication',
+    'expo-localization',
+    'expo-notifications',
+    'expo-secure-store',
+    '@react-native-community/datetimepicker',
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { microphonePermission: false }],
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;
