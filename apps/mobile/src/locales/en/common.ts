@@ -1,0 +1,22 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  language: 'Language',
+  loading: 'Loading…',
+  member: 'Member',
+  openSettings: 'Open settings',
+  retry: 'Try again',
+  save: 'Save',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  level: {
+    all: 'All levels',
+    beginner: 'Beginner',
+    advanced: 'Advanced',
+  },
+} as const;

@@ -1,0 +1,4 @@
+import type { desk as source } from '../en/desk';
+import type { Translation } from '../translation';
+
+export const desk: Translation<typeof source> = {};

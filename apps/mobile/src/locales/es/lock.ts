@@ -1,0 +1,4 @@
+import type { lock as source } from '../en/lock';
+import type { Translation } from '../translation';
+
+export const lock: Translation<typeof source> = {};
