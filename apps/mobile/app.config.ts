@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import prompts from './src/locales/permissions.json';
+
 const APP_ID = process.env.APP_ID ?? 'org.example.martialartscenter';
 
 const config: ExpoConfig = {
@@ -8,7 +10,8 @@ const config: ExpoConfig = {
   version: '1.0.0',
   scheme: 'martialarts',
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: prompts.en },
+  locales: Object.fromEntries(Object.entries(prompts).map(([locale, ios]) => [locale, { ios }])),
   android: {
     package: APP_ID,
     // expo-brightness asks for this, but only to change the system's brightness, not the app's.
@@ -23,7 +26,7 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-iap',
     'expo-local-authentication',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: Object.keys(prompts) }],
     'expo-notifications',
     'expo-secure-store',
     '@react-native-community/datetimepicker',
