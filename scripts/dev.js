@@ -1,0 +1,15 @@
+// The demo server and the app's bundler, each reloading as its files change.
+import concurrently from 'concurrently';
+
+const { result } = concurrently(
+  [
+    { name: 'server', command: 'tsx watch --clear-screen=false apps/server/src/cli.ts demo' },
+    {
+      name: 'app',
+      command: 'npm exec --workspace apps/mobile -- expo start --web',
+      env: { EXPO_PUBLIC_API_URL: 'http://127.0.0.1:3000', EXPO_OFFLINE: '1' },
+    },
+  ],
+  { killOthersOn: ['failure'], prefix: 'name', prefixColors: ['auto'] },
+);
+await result.catch(() => process.exit(1));

@@ -1,0 +1,3 @@
+import { installIfNeeded } from './npm.js';
+
+installIfNeeded();
