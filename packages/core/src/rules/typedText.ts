@@ -1,0 +1,29 @@
+import { DateTime } from 'luxon';
+
+import type { LocalDate } from './time';
+
+const DATE_FORMATS = ['d/M/yyyy', 'yyyy/M/d', 'ddMMyyyy'];
+
+/** Reads `5/3/1990`, `05-03-1990`, `5.3.1990`, `05031990` and `1990-03-05`: day first. */
+export function parseTypedDate(text: string): LocalDate | null {
+  const slashed = text.trim().replace(/[\s./-]+/g, '/');
+  for (const format of DATE_FORMATS) {
+    const date = DateTime.fromFormat(slashed, format, { zone: 'utc', locale: 'en' }).toISODate();
+    if (date) return date;
+  }
+  return null;
+}
+
+/** Drops the spaces, dots, hyphens and brackets that people put in a number; `00` becomes `+`. */
+export function parseTypedPhone(text: string): string | null {
+  const phone = text.replace(/[\s().-]/g, '').replace(/^00/, '+');
+  return /^\+?\d{6,15}$/.test(phone) ? phone : null;
+}
+
+/** Lower case without accents or the Catalan middle dot, so "marcelli" finds "Marcel·lí". */
+export function foldForSearch(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f·]/g, '')
+    .toLowerCase();
+}
