@@ -1,10 +1,27 @@
 import { cp, mkdir, readdir, readFile, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join, relative } from 'node:path';
 import { build } from 'esbuild';
 import { ROOT, say } from './npm.js';
 
 const DIST = join(ROOT, 'dist');
 const SOURCE = join(ROOT, 'apps/server/src');
+const SWAGGER_UI = join(ROOT, 'node_modules/@fastify/swagger-ui');
+
+// The bundled CommonJS packages expect these.
+const PREAMBLE = `
+const require = process.getBuiltinModule('module').createRequire(import.meta.url);
+const __distFolder = import.meta.dirname;`;
+
+/** Swagger UI looks for its files beside its source. This points it at their copy in dist/. */
+const relocateSwaggerUi = {
+  name: 'relocate-swagger-ui',
+  setup(bundler) {
+    bundler.onLoad({ filter: /@fastify.swagger-ui.+\.js$/ }, async ({ path }) => {
+      const folder = `(__distFolder + '/swagger-ui/${relative(SWAGGER_UI, dirname(path))}')`;
+      return { contents: (await readFile(path, 'utf8')).replaceAll('__dirname', folder) };
+    });
+  },
+};
 
 export async function buildServer() {
   say('Building the server.');
@@ -24,13 +41,12 @@ export async function buildServer() {
     target: 'node20',
     format: 'esm',
     external: Object.keys(dependencies),
-    // The bundled CommonJS packages still call `require` for Node's own modules.
-    banner: {
-      js: `const require = process.getBuiltinModule('module').createRequire(import.meta.url);`,
-    },
+    banner: { js: PREAMBLE },
+    plugins: [relocateSwaggerUi],
   });
   await cp(join(SOURCE, 'db/migrations'), join(DIST, 'migrations'), {
     recursive: true,
     filter: (file) => !file.endsWith('_snapshot.json'),
   });
+  await cp(join(SWAGGER_UI, 'static'), join(DIST, 'swagger-ui/static'), { recursive: true });
 }

@@ -98,7 +98,7 @@ export async function runReader({ server, door, unlockUrl }: ReaderOptions): Pro
     const deadline = AbortSignal.timeout(ANSWER_WITHIN_MS);
     queue = queue
       .then(() => admit(scan, deadline))
-      .catch((error: unknown) => console.error(`The door stays shut: ${describe(error)}.`));
+      .catch((error: unknown) => console.error(`Could not open: ${describe(error)}.`));
   });
   await queue;
 }
