@@ -1,3 +1,21 @@
 @tailwind base;
 @tailwind components;
 @tailwind utilities;
+
+body {
+  background-color: theme('colors.canvas');
+  -webkit-font-smoothing: antialiased;
+  -webkit-tap-highlight-color: transparent;
+}
+
+/* Two rings, so that keyboard focus shows on teal and on white alike. */
+:focus-visible {
+  outline: 2px solid theme('colors.ink');
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px theme('colors.white') !important;
+}
+
+input:focus-visible,
+textarea:focus-visible {
+  outline-color: theme('colors.brand');
+}

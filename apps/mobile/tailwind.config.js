@@ -5,5 +5,5 @@ module.exports = {
   content: ['./src/**/*.tsx', './src/constants/*.ts', '!./src/__tests__'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  theme: { colors },
+  theme: { colors, fontFamily: { sans: ['Inter', 'system-ui', 'sans-serif'] } },
 };

@@ -7,11 +7,13 @@ export const colors = {
   inset: '#F9FAFB',
   line: '#E5E7EB',
   outline: '#858C9A',
+  placeholder: '#6B7280',
   muted: '#4B5563',
   ink: '#111827',
 
   brand: '#0F766E',
   'brand-ink': '#115E59',
+  'brand-deep': '#134E4A',
   'brand-soft': '#CCFBF1',
   'brand-wash': '#F0FDFA',
   'brand-glow': '#14B8A6',
@@ -40,3 +42,16 @@ export type ColorName = keyof typeof colors;
 
 /** Each tone has a fill that carries white text, a soft ground, and an ink that reads on it. */
 export type Tone = 'brand' | 'success' | 'warning' | 'danger' | 'info' | 'accent' | 'neutral';
+
+export const shadows = {
+  card: { boxShadow: `0 3px 10px ${colors['brand-glow']}1F` },
+  raised: { boxShadow: `0 4px 12px ${colors['brand-glow']}59` },
+  bar: { boxShadow: `0 -3px 12px ${colors['brand-glow']}29` },
+  overlay: { boxShadow: `0 8px 24px ${colors.ink}33` },
+} as const;
+
+/** Classes that centre content on a wide window. */
+export const columns = {
+  regular: 'mx-auto w-full max-w-2xl',
+  wide: 'mx-auto w-full max-w-6xl',
+} as const;

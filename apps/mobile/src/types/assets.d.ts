@@ -3,7 +3,7 @@ declare module '*.png' {
   export default asset;
 }
 
-declare module '*.ttf' {
-  const asset: number;
-  export default asset;
+declare module '*.woff2' {
+  const url: string;
+  export default url;
 }

@@ -1,4 +1,7 @@
 import type { ui as source } from '../en/ui';
 import type { Translation } from '../translation';
 
-export const ui: Translation<typeof source> = {};
+export const ui: Translation<typeof source> = {
+  loadFailed: 'No s’ha pogut carregar',
+  notStored: 'No disponible sense connexió',
+};

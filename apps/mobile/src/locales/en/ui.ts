@@ -1,1 +1,4 @@
-export const ui = {} as const;
+export const ui = {
+  loadFailed: 'This didn’t load',
+  notStored: 'Not available offline',
+} as const;

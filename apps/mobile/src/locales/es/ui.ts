@@ -1,4 +1,7 @@
 import type { ui as source } from '../en/ui';
 import type { Translation } from '../translation';
 
-export const ui: Translation<typeof source> = {};
+export const ui: Translation<typeof source> = {
+  loadFailed: 'No se ha podido cargar',
+  notStored: 'No disponible sin conexión',
+};

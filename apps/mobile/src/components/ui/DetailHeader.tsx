@@ -1,0 +1,51 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { columns } from '@constants/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+  onBack?: () => void;
+}
+
+/** The teal band of a screen that was opened from another. Goes in a screen's `header`. */
+export function DetailHeader({ title, subtitle, trailing, onBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { top, left, right } = useSafeAreaInsets();
+
+  return (
+    <View className="bg-brand" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+      {isFocused && <StatusBar style="light" />}
+      <View className={`${columns.regular} flex-row items-center gap-1 py-3 pl-1.5 pr-4`}>
+        <IconButton
+          icon="arrow-back"
+          variant="onBrand"
+          label={t('common.back')}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+        <View className="flex-1 pr-1">
+          <Text variant="title" color="white" role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="small" color="white">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+    </View>
+  );
+}

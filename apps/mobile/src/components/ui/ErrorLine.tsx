@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** What is wrong with an input, set under it. */
+export function ErrorLine({ message }: { message: string }): ReactElement {
+  return (
+    <View role="alert" aria-live="assertive" className="flex-row items-center gap-1.5">
+      <Icon name="alert-circle" size={16} color="danger" />
+      <Text variant="small" color="danger" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}

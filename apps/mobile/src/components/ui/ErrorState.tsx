@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorText } from '@hooks/useErrorText';
+import { useOnline } from '@hooks/useOnline';
+
+import { EmptyState } from './EmptyState';
+
+interface Props {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function ErrorState({ error, onRetry }: Props): ReactElement {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const online = useOnline();
+  return (
+    <EmptyState
+      icon={online ? 'alert-circle' : 'cloud-offline'}
+      tone={online ? 'danger' : 'warning'}
+      title={t(online ? 'ui.loadFailed' : 'ui.notStored')}
+      hint={errorText(error)}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useId, type ReactElement, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { colors } from '@constants/theme';
+
+import { ErrorLine } from './ErrorLine';
+import { Text } from './Text';
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  hint?: string;
+  /** Translated text, shown in place of the hint. */
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+/** A labelled input. `className` lays out the whole field; `style` reaches the input. */
+export function Field({ label, hint, error, className = '', ...input }: FieldProps): ReactElement {
+  const noteId = useId();
+  const border = error ? 'border-danger' : 'border-outline focus:border-brand';
+  const height = input.multiline ? 'min-h-28' : 'min-h-12';
+
+  return (
+    <View className={`gap-1.5 ${className}`}>
+      <Text variant="label" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        aria-describedby={error || hint ? noteId : undefined}
+        accessibilityHint={error ?? hint}
+        placeholderTextColor={colors.placeholder}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        className={`bg-inset text-ink rounded-xl border px-3.5 py-3 font-sans text-[1rem] ${border} ${height}`}
+        {...input}
+      />
+      {error || hint ? (
+        <View id={noteId}>
+          {error ? <ErrorLine message={error} /> : <Text variant="caption">{hint}</Text>}
+        </View>
+      ) : null}
+    </View>
+  );
+}
