@@ -4,30 +4,49 @@ import prompts from './src/locales/permissions.json';
 
 const APP_ID = process.env.APP_ID ?? 'org.example.martialartscenter';
 
+const BRAND_COLOR = '#0F766E';
+const KNOT = './assets/brand/knot.png';
+
+const INTER = Object.entries({ 400: 'Regular', 600: 'SemiBold', 700: 'Bold' }).map(
+  ([weight, name]) => ({
+    weight: Number(weight),
+    path: require.resolve(`@expo-google-fonts/inter/${weight}${name}/Inter_${weight}${name}.ttf`),
+  }),
+);
+
 const config: ExpoConfig = {
   name: process.env.CENTER_NAME ?? 'Martial Arts Center',
   slug: 'martial-arts-center',
   version: '1.0.0',
   scheme: 'martialarts',
+  icon: './assets/brand/icon.png',
   userInterfaceStyle: 'light',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: prompts.en },
   locales: Object.fromEntries(Object.entries(prompts).map(([locale, ios]) => [locale, { ios }])),
   android: {
     package: APP_ID,
+    adaptiveIcon: { foregroundImage: KNOT, monochromeImage: KNOT, backgroundColor: BRAND_COLOR },
     // expo-brightness asks for this, but only to change the system's brightness, not the app's.
     blockedPermissions: [
       'android.permission.WRITE_SETTINGS',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/brand/favicon.png', themeColor: BRAND_COLOR },
   experiments: { baseUrl: '/app' },
   plugins: [
-    'expo-font',
+    [
+      'expo-font',
+      {
+        ios: { fonts: INTER.map(({ path }) => path) },
+        android: { fonts: [{ fontFamily: 'Inter', fontDefinitions: INTER }] },
+      },
+    ],
+    ['expo-splash-screen', { image: KNOT, imageWidth: 288, backgroundColor: BRAND_COLOR }],
     'expo-iap',
     'expo-local-authentication',
     ['expo-localization', { supportedLocales: Object.keys(prompts) }],
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/brand/notification.png', color: BRAND_COLOR }],
     'expo-secure-store',
     '@react-native-community/datetimepicker',
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
