@@ -32,7 +32,9 @@ export interface Formats {
 
 const TAGS: Record<Locale, string> = { es: 'es-ES', ca: 'ca-ES', en: 'en-GB' };
 
-const isLocalDate = (moment: Moment): boolean => typeof moment === 'string' && moment.length === 10;
+export function isLocalDate(moment: Moment): boolean {
+  return typeof moment === 'string' && moment.length === 10;
+}
 
 /** Building an Intl formatter costs far more than using one, so each is made once, on first use. */
 function dateFormat(
