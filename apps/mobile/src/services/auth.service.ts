@@ -1,0 +1,36 @@
+import type { EndpointInput, Locale } from '@center/core/contracts';
+
+import { callApi } from './api';
+import { beginSession, endSession, latestTokens } from './session.service';
+
+export type SignInProof = EndpointInput<'POST /auth/verify'>['body'];
+
+/** Leaving must work without a network, so nothing waits for the server to hear of it. */
+async function releaseDevice(): Promise<void> {
+  const tokens = await latestTokens();
+  if (!tokens) return;
+  const body = { refresh_token: tokens.refresh_token };
+  callApi('POST /auth/sign-out', { body }).catch(() => undefined);
+}
+
+export const authService = {
+  async requestCode(email: string, locale: Locale): Promise<void> {
+    await callApi('POST /auth/code', { body: { email, locale } });
+  },
+
+  async enter(proof: SignInProof): Promise<void> {
+    const signIn = await callApi('POST /auth/verify', { body: proof });
+    await releaseDevice();
+    await beginSession(signIn);
+  },
+
+  async leave(): Promise<void> {
+    await releaseDevice();
+    await endSession();
+  },
+
+  async leaveEverywhere(): Promise<void> {
+    await callApi('POST /me/sign-out-everywhere');
+    await endSession();
+  },
+};
