@@ -1,1 +1,32 @@
-export const auth = {} as const;
+export const auth = {
+  tagline: 'Come in, book and train',
+  email: 'E-mail',
+  emailExample: 'name@example.com',
+  sendCode: 'Send me a code',
+  noPassword: 'No password: we send you a code and a link.',
+  sentTo: 'We’ve written to {{email}}. Type the code, or open the link in the message.',
+  code: 'Six-digit code',
+  signIn: 'Sign in',
+  resend: 'Send it again',
+  sentAgain: 'We’ve sent you a new code.',
+  changeAddress: 'Change e-mail',
+  demo: 'Demo with sample data. Any e-mail signs in with the code {{code}}.',
+  link: {
+    subtitle: 'Sign in with the link from your e-mail',
+    incomplete: 'This link is incomplete. Open it again from the e-mail, or ask for a new code.',
+    openApp: 'Open in the phone app',
+    startAgain: 'Back to the start',
+  },
+  firstRun: {
+    title: 'Tell us about you',
+    subtitle: 'You’re signing up as {{email}}',
+    name: 'Display name',
+    nameHint: 'Other members see it in classes and in the community.',
+    birthDate: 'Birth date (optional)',
+    birthDateExample: 'DD/MM/YYYY',
+    emergencyContact: 'Emergency contact (optional)',
+    emergencyContactHint: 'A name and a phone number. Only staff can see it.',
+    finish: 'Continue',
+    notMe: 'Use another e-mail',
+  },
+} as const;

@@ -1,0 +1,38 @@
+import '@configs/i18n';
+
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from '@components/shell/ErrorBoundary';
+import { Toaster } from '@components/ui/Toaster';
+import { watchDevice } from '@configs/deviceSignals';
+import { persistOptions, queryClient } from '@configs/queryClient';
+import { useCenterSync } from '@hooks/useCenter';
+import { useStartup } from '@hooks/useStartup';
+import { RootNavigator } from '@routes/RootNavigator';
+
+watchDevice();
+
+function Restored(): ReactElement {
+  useCenterSync();
+  return (
+    <ErrorBoundary>
+      <RootNavigator />
+    </ErrorBoundary>
+  );
+}
+
+export function App(): ReactNode {
+  if (!useStartup()) return null;
+  return (
+    <SafeAreaProvider>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <StatusBar style="dark" />
+        <Restored />
+        <Toaster />
+      </PersistQueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

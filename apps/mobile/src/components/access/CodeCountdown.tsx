@@ -1,0 +1,36 @@
+import { DOOR_WINDOW_MS, SECOND } from '@center/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
+
+import { Text } from '@components/ui/Text';
+import { colors } from '@constants/theme';
+import { useNow } from '@hooks/useNow';
+
+export function CodeCountdown(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow(SECOND);
+  const seconds = Math.ceil((DOOR_WINDOW_MS - (now % DOOR_WINDOW_MS)) / SECOND);
+  return (
+    <View accessible role="timer" aria-label={t('access.secondsLeft', { count: seconds })}>
+      {/* Left to play, the ring would count on its own and drift from the clock in the background. */}
+      <CountdownCircleTimer
+        key={seconds}
+        duration={DOOR_WINDOW_MS / SECOND}
+        initialRemainingTime={seconds}
+        size={54}
+        strokeWidth={6}
+        rotation="counterclockwise"
+        colors={colors.brand}
+        trailColor={colors.line}
+      >
+        {() => (
+          <Text testID="code-seconds" variant="heading" allowFontScaling={false}>
+            {seconds}
+          </Text>
+        )}
+      </CountdownCircleTimer>
+    </View>
+  );
+}

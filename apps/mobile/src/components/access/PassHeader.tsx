@@ -1,0 +1,70 @@
+import type { AccessStatus } from '@center/core';
+import type { Entitlement } from '@center/core/contracts';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@components/ui/Avatar';
+import { Pill } from '@components/ui/Pill';
+import { Text } from '@components/ui/Text';
+import { colors, type Tone } from '@constants/theme';
+import { useFormat } from '@hooks/useFormat';
+import { useMe } from '@hooks/useMe';
+
+type Status = AccessStatus<Entitlement>;
+
+const TONES: Record<Status['state'], Tone> = {
+  active: 'success',
+  ending_soon: 'warning',
+  day_pass: 'info',
+  starts_later: 'accent',
+  expired: 'danger',
+  none: 'neutral',
+};
+
+function PlanLine({ status }: { status: Exclude<Status, { state: 'none' }> }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { product, valid_from, valid_to } = status.entitlement;
+  const end = status.admits ? status.until : valid_to;
+  const date = format.shortDate(status.state === 'starts_later' ? valid_from : end);
+  return (
+    <Text variant="small" color="white">
+      {t(`access.plan.${status.state}`, { plan: format.name(product), date })}
+    </Text>
+  );
+}
+
+export function PassHeader({ status }: { status: Status | null }): ReactElement {
+  const { t } = useTranslation();
+  const { display_name, avatar_url } = useMe();
+  return (
+    <View className="bg-brand flex-row items-center gap-3 p-4">
+      <LinearGradient
+        colors={[colors.brand, colors['brand-deep']]}
+        end={{ x: 1, y: 1 }}
+        start={{ x: 0, y: 0 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <View className="rounded-full border-2 border-white/40">
+        <Avatar name={display_name} url={avatar_url} size={44} />
+      </View>
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text role="heading" variant="heading" color="white" numberOfLines={1} className="shrink">
+            {display_name}
+          </Text>
+          {status && (
+            <Pill
+              testID="access-status"
+              tone={TONES[status.state]}
+              label={t(`access.status.${status.state}`)}
+            />
+          )}
+        </View>
+        {status && status.state !== 'none' && <PlanLine status={status} />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorLine } from '@components/ui/ErrorLine';
+import { SwitchRow } from '@components/ui/SwitchRow';
+import { useLockSetting } from '@hooks/useLock';
+
+export function BiometricSwitch(): ReactElement {
+  const { t } = useTranslation();
+  const { support, isEnabled, wasRefused, change } = useLockSetting();
+  return (
+    <>
+      <SwitchRow
+        testID="biometric-switch"
+        icon="finger-print"
+        label={t('lock.setting')}
+        hint={t(`lock.support.${support ?? 'ready'}`)}
+        value={isEnabled}
+        // It can always be turned off, also once the fingerprints are gone from the phone.
+        disabled={support !== 'ready' && !isEnabled}
+        onValueChange={change}
+      />
+      {wasRefused && <ErrorLine message={t('lock.notConfirmed')} />}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { useAccessSync } from '@hooks/useAccess';
+import { useLanguageSync } from '@hooks/useLanguageSync';
+import { useLive } from '@hooks/useLive';
+import { useMeSync } from '@hooks/useMe';
+
+/** Work that runs, whatever the screen, while a member is signed in and past the lock. */
+export function MemberServices(): null {
+  useMeSync();
+  useAccessSync();
+  useLive();
+  useLanguageSync();
+  return null;
+}

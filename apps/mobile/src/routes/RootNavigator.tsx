@@ -1,0 +1,61 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MemberServices } from '@components/shell/MemberServices';
+import { colors } from '@constants/theme';
+import { useCenter } from '@hooks/useCenter';
+import { useGate } from '@hooks/useGate';
+import { useSessionStore } from '@stores/session.store';
+
+import { Guard } from './Guard';
+import { linking } from './linking';
+import { navigationRef } from './navigation';
+import { stackRoutes } from './table';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const THEME: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.canvas, primary: colors.brand },
+};
+
+export function RootNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const center = useCenter();
+  const gate = useGate();
+  const memberId = useSessionStore(({ profile }) => profile?.id);
+  const [canNavigate, setCanNavigate] = useState(false);
+
+  function pageTitle(screenTitle?: string, routeName?: string): string {
+    const isPublic = stackRoutes.find(({ name }) => name === routeName)?.audience === 'public';
+    const title = gate && !isPublic ? t(`navigation.gate.${gate}`) : screenTitle;
+    return title ? `${title} · ${center.name}` : center.name;
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      linking={linking}
+      documentTitle={{ formatter: (options, route) => pageTitle(options?.title, route?.name) }}
+      onReady={() => setCanNavigate(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {stackRoutes.map(({ name, component, title, audience }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title: t(title) }}
+            layout={({ children }) => <Guard audience={audience}>{children}</Guard>}
+          />
+        ))}
+      </Stack.Navigator>
+      {canNavigate && !gate && <MemberServices key={memberId} />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabBar } from '@components/navigation/TabBar';
+import { useGate } from '@hooks/useGate';
+import { useSessionStore } from '@stores/session.store';
+
+import { Guard } from './Guard';
+import { tabRoutes } from './table';
+
+const Tabs = createBottomTabNavigator();
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const gate = useGate();
+  // Until someone has signed in, a link to the staff tab may yet turn out to be theirs.
+  const isMember = useSessionStore(({ profile }) => profile?.role === 'member');
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => !gate && <TabBar {...props} />}
+    >
+      {tabRoutes
+        .filter(({ audience }) => !(isMember && audience === 'staff'))
+        .map(({ name, component, title, audience }) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title: t(title) }}
+            layout={({ children }) => <Guard audience={audience}>{children}</Guard>}
+          />
+        ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@components/ui/EmptyState';
+import { Screen } from '@components/ui/Screen';
+import { resetNavigation } from '@routes/navigation';
+
+export function MissingScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <EmptyState
+        icon="compass"
+        title={t('navigation.missing.title')}
+        hint={t('navigation.missing.hint')}
+        action={{ label: t('navigation.missing.goHome'), onPress: resetNavigation }}
+      />
+    </Screen>
+  );
+}

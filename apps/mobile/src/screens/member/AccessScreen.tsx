@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DoorQr } from '@components/access/DoorQr';
+import { NoEntry } from '@components/access/NoEntry';
+import { PassHeader } from '@components/access/PassHeader';
+import { PassPending } from '@components/access/PassPending';
+import { Banner } from '@components/ui/Banner';
+import { Card } from '@components/ui/Card';
+import { OfflineNotice } from '@components/ui/OfflineNotice';
+import { Screen } from '@components/ui/Screen';
+import { useAccessSync } from '@hooks/useAccess';
+import { useDoorPass } from '@hooks/useDoorPass';
+
+export function AccessScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { status, code, isSecretOld } = useDoorPass();
+  const { refetch } = useAccessSync();
+
+  return (
+    <Screen onRefresh={refetch}>
+      {code && isSecretOld ? (
+        <Banner testID="old-secret" icon="time" message={t('access.oldSecret')} />
+      ) : (
+        <OfflineNotice message={t(code ? 'access.offline' : 'access.offlineNoCode')} />
+      )}
+      <Card flush>
+        <PassHeader status={status} />
+        {!status && <PassPending />}
+        {status && !status.admits && <NoEntry state={status.state} />}
+        {code && <DoorQr code={code} />}
+      </Card>
+    </Screen>
+  );
+}
