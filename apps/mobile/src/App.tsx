@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@components/shell/ErrorBoundary';
+import { UpdateBanner } from '@components/shell/UpdateBanner';
 import { Toaster } from '@components/ui/Toaster';
 import { watchDevice } from '@configs/deviceSignals';
 import { persistOptions, queryClient } from '@configs/queryClient';
@@ -19,6 +20,7 @@ function Restored(): ReactElement {
   useCenterSync();
   return (
     <ErrorBoundary>
+      <UpdateBanner />
       <RootNavigator />
     </ErrorBoundary>
   );

@@ -2,6 +2,7 @@ import { MagicLinkScreen } from '@screens/auth/MagicLinkScreen';
 import { AccessScreen } from '@screens/member/AccessScreen';
 import { MissingScreen } from '@screens/MissingScreen';
 
+import { deferred } from './deferred';
 import { defineScreen } from './defineScreen';
 
 export const entryRoutes = {
@@ -10,6 +11,12 @@ export const entryRoutes = {
     path: 'sign-in',
     title: 'auth.signIn',
     component: MagicLinkScreen,
+    audience: 'public',
+  }),
+  DoorKiosk: defineScreen({
+    path: 'door',
+    title: 'door.title',
+    component: deferred('DoorKioskScreen'),
     audience: 'public',
   }),
   Missing: defineScreen({

@@ -3,6 +3,11 @@ declare module '*.png' {
   export default asset;
 }
 
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}
+
 declare module '*.woff2' {
   const url: string;
   export default url;

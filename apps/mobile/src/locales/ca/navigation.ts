@@ -13,6 +13,7 @@ export const navigation: Translation<typeof source> = {
     hint: 'Potser l’enllaç és incomplet o no és per al teu compte.',
     goHome: 'Ves a l’inici',
   },
+  update: { ready: 'Hi ha una versió nova.', install: 'Actualitza' },
   crash: {
     title: 'Alguna cosa ha fallat',
     hint: 'No has perdut cap reserva ni cap passi. Reinicia l’app per continuar.',

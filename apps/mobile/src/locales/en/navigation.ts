@@ -10,6 +10,7 @@ export const navigation = {
     hint: 'The link may be incomplete, or not meant for your account.',
     goHome: 'Go to Home',
   },
+  update: { ready: 'A new version is ready.', install: 'Update' },
   crash: {
     title: 'Something went wrong',
     hint: 'Your bookings and passes are safe. Restart the app to carry on.',

@@ -13,6 +13,7 @@ export const navigation: Translation<typeof source> = {
     hint: 'Puede que el enlace esté incompleto o que no sea para tu cuenta.',
     goHome: 'Ir al inicio',
   },
+  update: { ready: 'Hay una versión nueva.', install: 'Actualizar' },
   crash: {
     title: 'Algo ha fallado',
     hint: 'Tus reservas y tus pases están a salvo. Reinicia la app para continuar.',

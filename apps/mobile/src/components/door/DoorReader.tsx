@@ -1,0 +1,68 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LanguagePicker } from '@components/language/LanguagePicker';
+import { Banner } from '@components/ui/Banner';
+import { BrandMark } from '@components/ui/BrandMark';
+import { Text } from '@components/ui/Text';
+import { columns } from '@constants/theme';
+import { stayAwake } from '@gateways/stayAwake';
+import { useCenter } from '@hooks/useCenter';
+import { useDoorTrouble, type Pairing } from '@hooks/useDoorPairing';
+import { useDoorScans } from '@hooks/useDoorScans';
+import { useUnattendedUpdate } from '@hooks/useUpdate';
+import { useWhileShown } from '@hooks/useWhileShown';
+
+import { ScanAnswer } from './ScanAnswer';
+import { UnpairButton } from './UnpairButton';
+import { UsbScanner } from './UsbScanner';
+import { Viewfinder } from './Viewfinder';
+
+export function DoorReader({ pairing }: { pairing: Pairing }): ReactElement {
+  const { t } = useTranslation();
+  const { name } = useCenter();
+  const { top, bottom } = useSafeAreaInsets();
+  const trouble = useDoorTrouble(pairing);
+  const { scan, isChecking, outcome } = useDoorScans(pairing);
+  useWhileShown(stayAwake);
+  useUnattendedUpdate(!isChecking && !outcome);
+
+  return (
+    <View
+      testID="door-reader"
+      className="bg-ink flex-1"
+      style={{ paddingTop: top, paddingBottom: bottom }}
+    >
+      <StatusBar style="light" />
+      <UsbScanner onScan={scan} />
+      <ScrollView contentContainerClassName={`${columns.wide} grow gap-4 p-4`}>
+        <View className="flex-row items-center gap-3">
+          <BrandMark size={44} />
+          <View className="flex-1">
+            <Text variant="strong" color="white">
+              {name}
+            </Text>
+            <Text variant="small" color="line">
+              {t('door.name', { door: pairing.doorId })}
+            </Text>
+          </View>
+          <UnpairButton />
+        </View>
+        {trouble && (
+          <Banner testID="door-trouble" tone="danger" message={t(`door.reason.${trouble}`)} />
+        )}
+        <Text role="heading" variant="display" color="white" className="text-center">
+          {t(isChecking ? 'door.checking' : 'door.showCode')}
+        </Text>
+        <Viewfinder onScan={scan} />
+        <View className="mx-auto w-full max-w-sm">
+          <LanguagePicker />
+        </View>
+      </ScrollView>
+      {outcome && <ScanAnswer outcome={outcome} />}
+    </View>
+  );
+}
