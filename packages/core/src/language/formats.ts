@@ -30,7 +30,7 @@ export interface Formats {
   price(cents: number): string;
 }
 
-const TAGS: Record<Locale, string> = { es: 'es-ES', ca: 'ca-ES', en: 'en-GB' };
+export const LOCALE_TAGS: Record<Locale, string> = { es: 'es-ES', ca: 'ca-ES', en: 'en-GB' };
 
 export function isLocalDate(moment: Moment): boolean {
   return typeof moment === 'string' && moment.length === 10;
@@ -46,7 +46,7 @@ function dateFormat(
   return (moment) => {
     // A local date parses as midnight UTC, and reading it in UTC gives that same day back.
     const timeZone = isLocalDate(moment) ? 'UTC' : zone;
-    byZone[timeZone] ??= new Intl.DateTimeFormat(TAGS[locale], { ...options, timeZone });
+    byZone[timeZone] ??= new Intl.DateTimeFormat(LOCALE_TAGS[locale], { ...options, timeZone });
     return byZone[timeZone].format(new Date(moment));
   };
 }
@@ -62,7 +62,7 @@ function createFormats(locale: Locale, zone: string): Formats {
   const month = format({ month: 'long', year: 'numeric' });
   const year = format({ year: 'numeric' });
   const time = format({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
-  const euros = new Intl.NumberFormat(TAGS[locale], { style: 'currency', currency: 'EUR' });
+  const euros = new Intl.NumberFormat(LOCALE_TAGS[locale], { style: 'currency', currency: 'EUR' });
 
   return {
     day: format({ weekday: 'long', day: 'numeric', month: 'long' }),

@@ -20,6 +20,14 @@ export function parseTypedPhone(text: string): string | null {
   return /^\+?\d{6,15}$/.test(phone) ? phone : null;
 }
 
+const PRICE = /^(\d+|[1-9]\d{0,2}(?:[.,]\d{3})+)(?:[.,'’](\d{1,2}))?$/;
+
+/** Cents from `49,90`, `49.90 €`, `49'9` or `1.200`: three digits after a mark are thousands. */
+export function parseTypedPrice(text: string): number | null {
+  const [, euros, cents = ''] = PRICE.exec(text.replace(/\s|€|eur(os?)?/gi, '')) ?? [];
+  return euros ? Number(euros.replace(/\D/g, '') + cents.padEnd(2, '0')) : null;
+}
+
 /** Lower case without accents or the Catalan middle dot, so "marcelli" finds "Marcel·lí". */
 export function foldForSearch(text: string): string {
   return text
