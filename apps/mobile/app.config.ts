@@ -10,7 +10,7 @@ const KNOT = './assets/brand/knot.png';
 const INTER = Object.entries({ 400: 'Regular', 600: 'SemiBold', 700: 'Bold' }).map(
   ([weight, name]) => ({
     weight: Number(weight),
-    path: require.resolve(`@expo-google-fonts/inter/${weight}${name}/Inter_${weight}${name}.ttf`),
+    path: `@expo-google-fonts/inter/${weight}${name}/Inter_${weight}${name}.ttf`,
   }),
 );
 

@@ -6,6 +6,7 @@ export const colors = {
   canvas: '#E2E2EF',
   inset: '#F9FAFB',
   line: '#E5E7EB',
+  faded: '#C4C8D0',
   outline: '#858C9A',
   placeholder: '#6B7280',
   muted: '#4B5563',

@@ -2,11 +2,13 @@ import { useAccessSync } from '@hooks/useAccess';
 import { useLanguageSync } from '@hooks/useLanguageSync';
 import { useLive } from '@hooks/useLive';
 import { useMeSync } from '@hooks/useMe';
+import { useScheduleSync } from '@hooks/useScheduleSync';
 
 /** Work that runs, whatever the screen, while a member is signed in and past the lock. */
 export function MemberServices(): null {
   useMeSync();
   useAccessSync();
+  useScheduleSync();
   useLive();
   useLanguageSync();
   return null;

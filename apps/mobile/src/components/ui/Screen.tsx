@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { columns } from '@constants/theme';
@@ -11,6 +11,11 @@ interface Props extends FrameProps {
   /** Without scrolling, the column fills the screen's height. */
   scroll?: boolean;
   wide?: boolean;
+  /** The children, by index, that stay at the top once scrolled there. */
+  sticky?: number[];
+  /** A button that floats over the bottom corner. Content scrolls clear of it. */
+  floating?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   onRefresh?: () => Promise<unknown>;
 }
 
@@ -19,6 +24,9 @@ export function Screen({
   children,
   scroll = true,
   wide,
+  sticky,
+  floating,
+  scrollRef,
   onRefresh,
   ...frame
 }: Props): ReactElement {
@@ -27,7 +35,9 @@ export function Screen({
     <ScreenFrame {...frame}>
       {scroll ? (
         <ScrollView
-          contentContainerClassName={`${column} grow`}
+          ref={scrollRef}
+          stickyHeaderIndices={sticky}
+          contentContainerClassName={`${column} grow ${floating ? 'pb-20' : ''}`}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
         >
@@ -36,6 +46,7 @@ export function Screen({
       ) : (
         <View className={`${column} flex-1`}>{children}</View>
       )}
+      {floating ? <View className="absolute bottom-3 right-4 max-w-[90%]">{floating}</View> : null}
     </ScreenFrame>
   );
 }

@@ -1,4 +1,100 @@
 import type { booking as source } from '../en/booking';
 import type { Translation } from '../translation';
 
-export const booking: Translation<typeof source> = {};
+export const booking: Translation<typeof source> = {
+  coach: 'Entrena',
+  room: 'Sala',
+  action: {
+    book: 'Reserva',
+    joinWaitlist: 'Apunta’m a la llista d’espera',
+    leaveWaitlist: 'Surt de la llista d’espera',
+    cancel: 'Cancel·la la reserva',
+    getPass: 'Compra un passi per a aquest dia',
+  },
+  status: {
+    booked: 'Tens plaça',
+    waitlisted: 'Tens el número {{position}} a la llista d’espera',
+    full: 'La classe és plena',
+    attended: 'Has assistit a aquesta classe',
+    missed: 'No has assistit a aquesta classe',
+    started: 'La classe ja ha començat',
+    finished: 'La classe s’ha acabat',
+    cancelled: 'La classe s’ha cancel·lat',
+  },
+  note: {
+    canCancel: 'Pots cancel·lar fins a 2 hores abans que comenci.',
+    binding: 'Comença d’aquí a menys de 2 hores: quan tinguis plaça, no la podràs cancel·lar.',
+    overlaps: 'Coincideix amb una altra classe teva.',
+    waitlist: 'Si s’allibera una plaça, és per a qui fa més temps que espera. T’avisarem.',
+    deadline: 'Pots cancel·lar fins {{day}} a les {{time}}',
+    tooLate: 'Massa tard per cancel·lar',
+    opens: 'Les reserves s’obren {{day}} a les {{time}}',
+    dailyLimit: 'Aquest dia ja tens {{limit}} reserves, que és el màxim.',
+    noPass: 'No tens cap passi ni abonament per a {{day}}.',
+    noPassAndFull: 'Amb un passi et pots apuntar a la llista d’espera, però no et garanteix plaça.',
+    offline: 'No tens connexió. La necessites per reservar i cancel·lar.',
+  },
+  confirm: {
+    book: 'Abans de reservar',
+    cancel: 'Vols cancel·lar aquesta reserva?',
+    cancelHint: 'La teva plaça passarà a la següent persona que la vulgui.',
+    leave: 'Vols sortir de la llista d’espera?',
+    leaveHint: 'Si t’hi tornes a apuntar, aniràs al final.',
+    keep: 'Mantén la reserva',
+    stay: 'Continua esperant',
+  },
+  done: {
+    booked: 'Reserva feta. Ens veiem al tatami!',
+    waitlisted: 'Classe plena: esperes amb el número {{position}}',
+    cancelled: 'Reserva cancel·lada',
+  },
+  attendees: {
+    title: 'Qui hi va',
+    titlePast: 'Qui hi tenia plaça',
+    you: 'Tu',
+    hidden: 'Els altres no veuen el teu nom',
+    visible: 'Visible per als altres membres',
+    more: 'Mostra’n {{number}} més',
+    none: 'No ha reservat ningú.',
+    waiting_one: '{{count}} persona a la llista d’espera',
+    waiting_other: '{{count}} persones a la llista d’espera',
+    locked:
+      'Per protegir la privadesa dels membres, veuràs qui hi va quan hagis tingut un passi o un abonament.',
+    shop: 'Botiga',
+    offline: 'Els noms no es desen al mòbil. Connecta’t per veure’ls.',
+  },
+  staff: {
+    roster: 'Llista i assistència',
+    edit: 'Edita o cancel·la la classe',
+  },
+  mine: {
+    title: 'Les meves reserves',
+    titleWithCount: 'Les meves reserves: {{number}} per endavant',
+    upcoming: 'Properes',
+    past: 'Passades',
+    noUpcoming: 'No tens cap reserva propera',
+    noUpcomingHint: 'Les reserves s’obren una setmana abans de cada classe.',
+    noPast: 'No tens cap reserva passada',
+    noPastHint: 'Les teves classes apareixeran aquí quan s’acabin.',
+    findClass: 'Busca una classe',
+    leave: 'Surt',
+    actionOn: '{{action}}: {{name}}',
+  },
+  feed: {
+    title: 'Afegeix al calendari',
+    summary: 'Les teves reserves, sempre al dia',
+    about:
+      'Subscriu-te a un enllaç privat i les teves reserves apareixeran al teu calendari. Els canvis i les cancel·lacions arriben cada cop que el calendari s’actualitza.',
+    create: 'Crea el meu enllaç',
+    private: 'Qualsevol persona que tingui aquest enllaç pot veure les teves reserves.',
+    open: 'Obre’l al meu calendari',
+    copy: 'Copia l’enllaç',
+    copied: 'Enllaç copiat',
+    cannotOpen:
+      'Cap app no obre enllaços de calendari. Copia’l i afegeix-lo al teu calendari com a subscripció.',
+    revoke: 'Revoca l’enllaç',
+    revokeTitle: 'Vols revocar aquest enllaç?',
+    revokeHint:
+      'Els calendaris que el fan servir deixaran d’actualitzar-se. Pots crear-ne un altre quan vulguis.',
+  },
+};

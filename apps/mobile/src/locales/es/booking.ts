@@ -1,4 +1,100 @@
 import type { booking as source } from '../en/booking';
 import type { Translation } from '../translation';
 
-export const booking: Translation<typeof source> = {};
+export const booking: Translation<typeof source> = {
+  coach: 'Entrena',
+  room: 'Sala',
+  action: {
+    book: 'Reservar',
+    joinWaitlist: 'Unirme a la lista de espera',
+    leaveWaitlist: 'Salir de la lista de espera',
+    cancel: 'Cancelar la reserva',
+    getPass: 'Comprar un pase para ese día',
+  },
+  status: {
+    booked: 'Tienes plaza',
+    waitlisted: 'Tienes el número {{position}} en la lista de espera',
+    full: 'La clase está llena',
+    attended: 'Has asistido a esta clase',
+    missed: 'No has asistido a esta clase',
+    started: 'La clase ya ha empezado',
+    finished: 'La clase ha terminado',
+    cancelled: 'La clase se ha cancelado',
+  },
+  note: {
+    canCancel: 'Puedes cancelar hasta 2 horas antes de que empiece.',
+    binding: 'Empieza en menos de 2 horas: cuando tengas plaza, no podrás cancelarla.',
+    overlaps: 'Coincide con otra de tus clases.',
+    waitlist: 'Si se libera una plaza, es para quien lleva más tiempo esperando. Te avisaremos.',
+    deadline: 'Puedes cancelar hasta el {{day}} a las {{time}}',
+    tooLate: 'Demasiado tarde para cancelar',
+    opens: 'Las reservas se abren el {{day}} a las {{time}}',
+    dailyLimit: 'Ya tienes {{limit}} reservas ese día, que es el máximo.',
+    noPass: 'No tienes pase ni abono para el {{day}}.',
+    noPassAndFull: 'Con un pase puedes unirte a la lista de espera, pero no te garantiza plaza.',
+    offline: 'No tienes conexión. La necesitas para reservar y cancelar.',
+  },
+  confirm: {
+    book: 'Antes de reservar',
+    cancel: '¿Cancelar esta reserva?',
+    cancelHint: 'Tu plaza pasará a la siguiente persona que la quiera.',
+    leave: '¿Salir de la lista de espera?',
+    leaveHint: 'Si vuelves a unirte, irás al final.',
+    keep: 'Mantener mi reserva',
+    stay: 'Seguir esperando',
+  },
+  done: {
+    booked: 'Reserva hecha. ¡Nos vemos en el tatami!',
+    waitlisted: 'Clase llena: esperas con el número {{position}}',
+    cancelled: 'Reserva cancelada',
+  },
+  attendees: {
+    title: 'Quién va',
+    titlePast: 'Quién tenía plaza',
+    you: 'Tú',
+    hidden: 'Los demás no ven tu nombre',
+    visible: 'Visible para otros miembros',
+    more: 'Ver {{number}} más',
+    none: 'Nadie ha reservado.',
+    waiting_one: '{{count}} persona en la lista de espera',
+    waiting_other: '{{count}} personas en la lista de espera',
+    locked:
+      'Para proteger la privacidad de los miembros, verás quién va cuando hayas tenido un pase o un abono.',
+    shop: 'Tienda',
+    offline: 'Los nombres no se guardan en tu móvil. Conéctate para verlos.',
+  },
+  staff: {
+    roster: 'Lista y asistencia',
+    edit: 'Editar o cancelar la clase',
+  },
+  mine: {
+    title: 'Mis reservas',
+    titleWithCount: 'Mis reservas: {{number}} por delante',
+    upcoming: 'Próximas',
+    past: 'Pasadas',
+    noUpcoming: 'No tienes próximas reservas',
+    noUpcomingHint: 'Las reservas se abren una semana antes de cada clase.',
+    noPast: 'No tienes reservas pasadas',
+    noPastHint: 'Tus clases aparecerán aquí cuando terminen.',
+    findClass: 'Buscar una clase',
+    leave: 'Salir',
+    actionOn: '{{action}}: {{name}}',
+  },
+  feed: {
+    title: 'Añadir al calendario',
+    summary: 'Tus reservas, siempre al día',
+    about:
+      'Suscríbete a un enlace privado y tus reservas aparecerán en tu calendario. Los cambios y las cancelaciones llegan cada vez que tu calendario se actualiza.',
+    create: 'Crear mi enlace',
+    private: 'Cualquiera que tenga este enlace puede ver tus reservas.',
+    open: 'Abrir en mi calendario',
+    copy: 'Copiar el enlace',
+    copied: 'Enlace copiado',
+    cannotOpen:
+      'Ninguna app abre enlaces de calendario. Cópialo y añádelo a tu calendario como suscripción.',
+    revoke: 'Revocar el enlace',
+    revokeTitle: '¿Revocar este enlace?',
+    revokeHint:
+      'Los calendarios que lo usan dejarán de actualizarse. Puedes crear otro cuando quieras.',
+  },
+};

@@ -1,0 +1,97 @@
+import { MINUTE } from '@center/core';
+import type { Booking, ClassSession, ScheduledClass } from '@center/core/contracts';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@components/ui/Card';
+import { Text } from '@components/ui/Text';
+import { Touchable } from '@components/ui/Touchable';
+import { colors } from '@constants/theme';
+import { useDisciplineLook } from '@hooks/useDisciplines';
+import { useFormat } from '@hooks/useFormat';
+import { useNow } from '@hooks/useNow';
+import { navigate } from '@routes/navigation';
+import { isOver, standingOf } from '@utils/standing';
+
+import { Faces } from './Faces';
+import { Occupancy } from './Occupancy';
+import { StandingPill } from './StandingPill';
+
+export function openClass(id: string): void {
+  navigate('ClassDetail', { id });
+}
+
+interface Props {
+  /** One from the schedule also shows its faces and free places. */
+  session: ClassSession | ScheduledClass;
+  booking?: Booking | null;
+  /** Outside a day's list: shows the day and the room, in place of the length and the level. */
+  dated?: boolean;
+  onPress?: (id: string) => void;
+  /** Controls of their own, under the part that opens the class. */
+  children?: ReactNode;
+}
+
+export const ClassCard = memo(function ClassCard({
+  session,
+  booking = 'my_booking' in session ? session.my_booking : null,
+  dated,
+  onPress = openClass,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow(MINUTE);
+  const discipline = useDisciplineLook()(session.discipline_id);
+  const over = isOver(session, now);
+  const ink = over ? 'muted' : 'ink';
+  const struck = session.status === 'cancelled' ? 'line-through' : '';
+
+  return (
+    <Card flush stripe={over ? colors.faded : discipline.color} testID={`class-${session.id}`}>
+      <Touchable
+        onPress={() => onPress(session.id)}
+        className="gap-2 rounded-3xl px-4 pb-3.5 pt-[18px]"
+      >
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
+          <View className="max-w-full grow basis-44 flex-row gap-3">
+            <View className="min-w-14">
+              <Text variant="heading" color={ink} className={struck}>
+                {format.time(session.starts_at)}
+              </Text>
+              <Text variant="caption">
+                {dated
+                  ? format.relativeDay(session.starts_at, now)
+                  : t('schedule.minutes', { minutes: session.duration_min })}
+              </Text>
+            </View>
+            <View className="flex-1">
+              <Text variant="heading" color={ink} className={struck}>
+                {discipline.name}
+              </Text>
+              <Text variant="caption">
+                {session.coach_name} · {dated ? session.room : t(`common.level.${session.level}`)}
+              </Text>
+            </View>
+          </View>
+          <StandingPill
+            standing={standingOf(session, booking, now)}
+            position={booking?.waitlist_pos}
+          />
+        </View>
+        {session.cancel_reason ? (
+          <Text variant="small" numberOfLines={2}>
+            {session.cancel_reason}
+          </Text>
+        ) : null}
+        {'faces' in session && !over && (
+          <Occupancy session={session} color={discipline.color}>
+            <Faces session={session} />
+          </Occupancy>
+        )}
+      </Touchable>
+      {children}
+    </Card>
+  );
+});

@@ -1,0 +1,97 @@
+import { daysBetween, localDate, MINUTE, type LocalDate } from '@center/core';
+import type { ScheduledClass } from '@center/core/contracts';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Sheet } from '@components/ui/Sheet';
+import { useCenter } from '@hooks/useCenter';
+import { useDisciplineLook } from '@hooks/useDisciplines';
+import { useFormat } from '@hooks/useFormat';
+import { useNow } from '@hooks/useNow';
+import { blockFace } from '@utils/blockFace';
+import { layOutWeek, minuteOfDay, offsetOf, type GridBlock } from '@utils/weekLayout';
+
+import { openClass } from './ClassCard';
+import { ClassList } from './ClassList';
+import { GridBlockView } from './GridBlockView';
+import { AXIS_WIDTH, GridHours } from './GridHours';
+
+/** The wide column's limit, and what gutters, padding and the axis take from it. */
+const MAX_WIDTH = 1152;
+const CHROME_WIDTH = 40 + AXIS_WIDTH;
+const LANE_WIDTH = 44;
+const ROOMY_WIDTH = 70;
+
+interface Props {
+  monday: LocalDate;
+  sessions: ScheduledClass[];
+}
+
+export function WeekGrid({ monday, sessions }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const lookOf = useDisciplineLook();
+  const now = useNow(MINUTE);
+  const zone = useCenter().time_zone;
+  const dayWidth = (Math.min(useWindowDimensions().width, MAX_WIDTH) - CHROME_WIDTH) / 7;
+  const maxLanes = Math.max(1, Math.floor(dayWidth / LANE_WIDTH));
+  const [sheet, setSheet] = useState<{ title: string; ids: string[] } | null>(null);
+
+  const { rows, blocks } = useMemo(
+    () => layOutWeek(sessions, { monday, zone, maxLanes }),
+    [sessions, monday, zone, maxLanes],
+  );
+  const today = daysBetween(monday, localDate(now, zone));
+  const nowOffset = today >= 0 && today < 7 ? offsetOf(rows, minuteOfDay(now, zone)) : null;
+
+  function open({ classes }: GridBlock<ScheduledClass>): void {
+    if (classes.length === 1) openClass(classes[0].id);
+    else setSheet({ title: format.day(classes[0].starts_at), ids: classes.map(({ id }) => id) });
+  }
+
+  function openFromSheet(id: string): void {
+    setSheet(null);
+    openClass(id);
+  }
+
+  return (
+    <View>
+      <GridHours rows={rows} />
+      <View className="absolute inset-y-0 right-0" style={{ left: AXIS_WIDTH }}>
+        {blocks.map((block) => (
+          <GridBlockView
+            key={block.classes[0].id}
+            block={block}
+            face={blockFace(block.classes, {
+              t,
+              format,
+              lookOf,
+              now,
+              roomy: dayWidth / block.lanes >= ROOMY_WIDTH,
+            })}
+            onPress={() => open(block)}
+          />
+        ))}
+        {nowOffset !== null && (
+          <View
+            role="img"
+            aria-label={t('schedule.now')}
+            className="bg-danger pointer-events-none absolute h-[2px] justify-center"
+            style={{ top: nowOffset - 1, left: `${(today * 100) / 7}%`, width: `${100 / 7}%` }}
+          >
+            <View className="bg-danger -ml-[4px] h-[8px] w-[8px] rounded-full" />
+          </View>
+        )}
+      </View>
+      {sheet && (
+        <Sheet visible title={sheet.title} onClose={() => setSheet(null)}>
+          <ClassList
+            sessions={sessions.filter(({ id }) => sheet.ids.includes(id))}
+            onPress={openFromSheet}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}

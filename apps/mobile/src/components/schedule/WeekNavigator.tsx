@@ -1,0 +1,49 @@
+import { addDays, type LocalDate } from '@center/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@components/ui/IconButton';
+import { Pill } from '@components/ui/Pill';
+import { Text } from '@components/ui/Text';
+import { Touchable } from '@components/ui/Touchable';
+import { useFormat } from '@hooks/useFormat';
+import { useToday } from '@hooks/useToday';
+
+interface Props {
+  monday: LocalDate;
+  onMove: (days: number) => void;
+  onToday: () => void;
+}
+
+export function WeekNavigator({ monday, onMove, onToday }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const thisYear = useToday().slice(0, 4);
+  const sunday = addDays(monday, 6);
+  const isThisYear = monday.startsWith(thisYear) || sunday.startsWith(thisYear);
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <IconButton
+        icon="chevron-back"
+        label={t('schedule.previousWeek')}
+        onPress={() => onMove(-7)}
+      />
+      <View className="flex-1 flex-row flex-wrap items-center justify-center gap-x-2">
+        <Text
+          variant="strong"
+          weight="bold"
+          aria-live="polite"
+          className="grow basis-20 text-center"
+        >
+          {isThisYear ? format.dayRange(monday, sunday) : format.dateRange(monday, sunday)}
+        </Text>
+        <Touchable onPress={onToday} className="min-w-11 justify-center rounded-xl">
+          <Pill label={t('common.today')} />
+        </Touchable>
+      </View>
+      <IconButton icon="chevron-forward" label={t('schedule.nextWeek')} onPress={() => onMove(7)} />
+    </View>
+  );
+}

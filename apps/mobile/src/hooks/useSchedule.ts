@@ -1,0 +1,85 @@
+import { addDays, type LocalDate } from '@center/core';
+import type { Booking, ClassDetail, ScheduledClass, ScheduleWeek } from '@center/core/contracts';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { scheduleService } from '@services/schedule.service';
+
+export const scheduleKeys = {
+  all: ['schedule'] as const,
+  weeks: ['schedule', 'week'] as const,
+  week: (monday: LocalDate) => [...scheduleKeys.weeks, monday] as const,
+  detail: (id: string) => ['schedule', 'class', id] as const,
+};
+
+export function weekQuery(monday: LocalDate): UseQueryOptions<ScheduleWeek> {
+  return {
+    queryKey: scheduleKeys.week(monday),
+    queryFn: () => scheduleService.week(monday),
+    meta: { persist: true },
+  };
+}
+
+/** Only the screen in front follows a rush. One that comes back to the front catches up. */
+function useWhileInFront(): { subscribed: boolean; refetchOnWindowFocus: 'always' } {
+  return { subscribed: useIsFocused(), refetchOnWindowFocus: 'always' };
+}
+
+export function useWeek(monday: LocalDate): UseQueryResult<ScheduleWeek> {
+  return useQuery({ ...weekQuery(monday), ...useWhileInFront() });
+}
+
+/** Loads the weeks on either side without watching them, so that moving never shows a blank. */
+export function useNeighbouringWeeks(monday: LocalDate): void {
+  const client = useQueryClient();
+  useEffect(() => {
+    for (const days of [7, -7]) void client.prefetchQuery(weekQuery(addDays(monday, days)));
+  }, [client, monday]);
+}
+
+function storedClass(client: QueryClient, id: string): ScheduledClass | undefined {
+  return client
+    .getQueriesData<ScheduleWeek>({ queryKey: scheduleKeys.weeks })
+    .flatMap(([, week]) => week?.sessions ?? [])
+    .find((session) => session.id === id);
+}
+
+interface ClassQuery {
+  detail: UseQueryResult<ClassDetail>;
+  /** The detail, or until it arrives and when offline, what the stored schedule knows. */
+  session: ScheduledClass | undefined;
+}
+
+export function useClass(id: string): ClassQuery {
+  const client = useQueryClient();
+  const detail = useQuery({
+    queryKey: scheduleKeys.detail(id),
+    queryFn: () => scheduleService.detail(id),
+    staleTime: 0,
+    ...useWhileInFront(),
+  });
+  return { detail, session: detail.data ?? storedClass(client, id) };
+}
+
+/** Writes the server's answer into every stored copy of its class. */
+export function storeMyBooking(client: QueryClient, booking: Booking): void {
+  const my_booking = booking.status === 'cancelled' ? null : booking;
+  const isBooked = ({ id }: ScheduledClass): boolean => id === booking.session_id;
+
+  client.setQueryData<ClassDetail>(
+    scheduleKeys.detail(booking.session_id),
+    (detail) => detail && { ...detail, my_booking },
+  );
+  client.setQueriesData<ScheduleWeek>({ queryKey: scheduleKeys.weeks }, (week) => {
+    if (!week?.sessions.some(isBooked)) return undefined;
+    const sessions = week.sessions.map((one) => (isBooked(one) ? { ...one, my_booking } : one));
+    return { ...week, sessions };
+  });
+}

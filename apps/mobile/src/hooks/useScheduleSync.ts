@@ -1,0 +1,20 @@
+import { addDays, weekStart } from '@center/core';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useDisciplines } from './useDisciplines';
+import { useUpcomingBookings } from './useMyBookings';
+import { weekQuery } from './useSchedule';
+import { useToday } from './useToday';
+
+/** Stores the two weeks that can be booked, and my bookings, even if the schedule is never opened. */
+export function useScheduleSync(): void {
+  const client = useQueryClient();
+  const monday = weekStart(useToday());
+  const { dataUpdatedAt: bookingsUpdatedAt } = useUpcomingBookings();
+  useDisciplines();
+
+  useEffect(() => {
+    for (const days of [0, 7]) void client.prefetchQuery(weekQuery(addDays(monday, days)));
+  }, [client, monday, bookingsUpdatedAt]);
+}
