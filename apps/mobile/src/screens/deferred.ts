@@ -2,3 +2,4 @@
 // whatever two chunks share, such as zod, back into the first load.
 export { FirstRunScreen } from './auth/FirstRunScreen';
 export { DoorKioskScreen } from './door/DoorKioskScreen';
+export { MyBookingsScreen } from './member/MyBookingsScreen';

@@ -1,0 +1,120 @@
+import { addDays, weekStart, type LocalDate } from '@center/core';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
+
+import { ClassesOf, type ScheduleView } from '@components/schedule/ClassesOf';
+import { ClassList } from '@components/schedule/ClassList';
+import { DatePager } from '@components/schedule/DatePager';
+import { DisciplineFilter } from '@components/schedule/DisciplineFilter';
+import { AXIS_WIDTH } from '@components/schedule/GridHours';
+import { LastUpdated } from '@components/schedule/LastUpdated';
+import { MyBookingsButton } from '@components/schedule/MyBookingsButton';
+import { WeekDays } from '@components/schedule/WeekDays';
+import { WeekGrid } from '@components/schedule/WeekGrid';
+import { WeekNavigator } from '@components/schedule/WeekNavigator';
+import { ZoneNotice } from '@components/schedule/ZoneNotice';
+import { ListHeader } from '@components/ui/ListHeader';
+import { Screen } from '@components/ui/Screen';
+import { Segmented } from '@components/ui/Segmented';
+import { Skeleton } from '@components/ui/Skeleton';
+import { useNeighbouringWeeks, useWeek } from '@hooks/useSchedule';
+import { useToday } from '@hooks/useToday';
+
+export function ScheduleScreen(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [view, setView] = useState<ScheduleView>('day');
+  const [disciplineId, setDisciplineId] = useState<string | null>(null);
+  // Until a day is chosen, the schedule follows today across midnight.
+  const [chosenDay, setChosenDay] = useState<LocalDate | null>(null);
+  const day = chosenDay ?? today;
+  const monday = weekStart(day);
+  const week = useWeek(monday);
+  const scrollRef = useRef<ScrollView>(null);
+  useNeighbouringWeeks(monday);
+  useScrollToTop(scrollRef);
+
+  function move(days: number): void {
+    setChosenDay((chosen) => addDays(chosen ?? today, days));
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  function showDay(date: LocalDate): void {
+    setChosenDay(date);
+    setView('day');
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  const choice = {
+    view,
+    disciplineId,
+    onClearFilter: () => setDisciplineId(null),
+    onSelectDay: showDay,
+  };
+  const views = [
+    { value: 'day', label: t('schedule.day') },
+    { value: 'week', label: t('schedule.week') },
+  ] as const;
+
+  return (
+    <Screen
+      wide={view === 'week'}
+      sticky={view === 'week' ? [1] : undefined}
+      scrollRef={scrollRef}
+      onRefresh={week.refetch}
+      floating={<MyBookingsButton />}
+    >
+      <View className="gap-3">
+        <ListHeader
+          icon="calendar"
+          title={t('schedule.title')}
+          trailing={
+            <Segmented label={t('schedule.view')} options={views} value={view} onChange={setView} />
+          }
+        >
+          <WeekNavigator monday={monday} onMove={move} onToday={() => setChosenDay(null)} />
+          {view === 'day' && (
+            <DatePager testID="week-strip" date={monday} step={7} onTurn={move} className="-my-1">
+              {(date) => <WeekDays monday={date} selected={day} onSelect={showDay} />}
+            </DatePager>
+          )}
+          <ZoneNotice />
+        </ListHeader>
+        <LastUpdated query={week} />
+        <DisciplineFilter value={disciplineId} onChange={setDisciplineId} />
+      </View>
+      {view === 'week' && (
+        <View className="rounded-t-3xl bg-white px-1 pb-0.5 pt-2">
+          <View style={{ marginLeft: AXIS_WIDTH }}>
+            <WeekDays monday={monday} onSelect={showDay} />
+          </View>
+        </View>
+      )}
+      {view === 'day' ? (
+        <DatePager testID="classes" date={day} step={1} onTurn={move} className="-mb-3 grow pb-3">
+          {(date) => (
+            <ClassesOf {...choice} date={date}>
+              {(sessions) => <ClassList sessions={sessions} />}
+            </ClassesOf>
+          )}
+        </DatePager>
+      ) : (
+        <View className="-mt-3 grow overflow-hidden rounded-b-3xl bg-white px-1 pb-4">
+          <DatePager testID="classes" date={monday} step={7} onTurn={move} className="grow pt-2.5">
+            {(date) => (
+              <ClassesOf
+                {...choice}
+                date={date}
+                skeleton={<Skeleton className="mx-3 h-80 rounded-2xl" />}
+              >
+                {(sessions) => <WeekGrid monday={date} sessions={sessions} />}
+              </ClassesOf>
+            )}
+          </DatePager>
+        </View>
+      )}
+    </Screen>
+  );
+}
