@@ -4,6 +4,10 @@ import prompts from './src/locales/permissions.json';
 
 const APP_ID = process.env.APP_ID ?? 'org.example.martialartscenter';
 
+// The phone opens this server's /app/ links, the mailed sign-in link among them, in the app.
+const server = URL.parse(process.env.EXPO_PUBLIC_API_URL ?? '');
+const LINKED_HOSTS = server?.protocol === 'https:' ? [server.hostname] : [];
+
 const BRAND_COLOR = '#0F766E';
 const KNOT = './assets/brand/knot.png';
 
@@ -21,10 +25,21 @@ const config: ExpoConfig = {
   scheme: 'martialarts',
   icon: './assets/brand/icon.png',
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: prompts.en },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: prompts.en,
+    associatedDomains: LINKED_HOSTS.map((host) => `applinks:${host}`),
+  },
   locales: Object.fromEntries(Object.entries(prompts).map(([locale, ios]) => [locale, { ios }])),
   android: {
     package: APP_ID,
+    intentFilters: LINKED_HOSTS.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/app/' },
+    })),
     adaptiveIcon: { foregroundImage: KNOT, monochromeImage: KNOT, backgroundColor: BRAND_COLOR },
     // expo-brightness asks for this, but only to change the system's brightness, not the app's.
     blockedPermissions: [
