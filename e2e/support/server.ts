@@ -1,0 +1,45 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+import { setTimeout as pause } from 'node:timers/promises';
+
+/** The built command line, or with E2E_SOURCE set, the server's source. */
+const CLI = process.env.E2E_SOURCE
+  ? ['--import', 'tsx', 'apps/server/src/cli.ts']
+  : ['dist/cli.js'];
+
+export interface DemoServer {
+  url: string;
+  stop(): Promise<void>;
+}
+
+async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+export async function startDemo(dataDir: string): Promise<DemoServer> {
+  const port = await freePort();
+  const url = `http://127.0.0.1:${port}`;
+  const options = ['--empty', '--port', String(port), '--data-dir', dataDir];
+  const child = spawn(process.execPath, [...CLI, 'demo', ...options]);
+  const exited = once(child, 'exit');
+  let output = '';
+  child.stdout.on('data', (chunk) => (output += chunk));
+  child.stderr.on('data', (chunk) => (output += chunk));
+
+  while (!(await fetch(`${url}/health`).catch(() => null))?.ok) {
+    if (child.exitCode !== null) throw new Error(`The demo server did not start:\n${output}`);
+    await pause(50);
+  }
+  return {
+    url,
+    async stop() {
+      child.kill();
+      await exited;
+    },
+  };
+}
