@@ -19,7 +19,10 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/src/__tests__/**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/src/__tests__/support/setup.ts',
+  ],
   moduleNameMapper: {
     ...Object.fromEntries(aliases),
     '^react-native-gesture-handler/ReanimatedSwipeable$':

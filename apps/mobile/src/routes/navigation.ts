@@ -1,6 +1,7 @@
 import {
   CommonActions,
   createNavigationContainerRef,
+  StackActions,
   type ParamListBase,
 } from '@react-navigation/native';
 
@@ -23,6 +24,14 @@ export function navigate<Name extends RouteName>(
       ? CommonActions.navigate('Tabs', { screen: name, params }, { pop: true })
       : CommonActions.navigate(name, params),
   );
+}
+
+/** Goes back to a screen that lies under this one, or else puts it in this one's place. */
+export function returnTo<Name extends RouteName>(
+  name: Name,
+  ...[params]: ParamsArgument<Name>
+): void {
+  navigationRef.dispatch(StackActions.popTo(name, params));
 }
 
 /** Starts again from the first tab, with nothing to go back to. */

@@ -1,4 +1,5 @@
 import { useAccessSync } from '@hooks/useAccess';
+import { useOpenPayments } from '@hooks/useCheckout';
 import { useLanguageSync } from '@hooks/useLanguageSync';
 import { useLive } from '@hooks/useLive';
 import { useMeSync } from '@hooks/useMe';
@@ -11,5 +12,6 @@ export function MemberServices(): null {
   useScheduleSync();
   useLive();
   useLanguageSync();
+  useOpenPayments();
   return null;
 }

@@ -1,4 +1,56 @@
 import type { shop as source } from '../en/shop';
 import type { Translation } from '../translation';
 
-export const shop: Translation<typeof source> = {};
+export const shop: Translation<typeof source> = {
+  title: 'Botiga',
+  subtitle: 'Passis de dia i abonaments',
+  passHint: 'Entra i surt tot el dia',
+  planHint_one: '{{count}} dia, sense renovació automàtica',
+  planHint_other: '{{count}} dies, sense renovació automàtica',
+  validity: 'Validesa',
+  buy: 'Compra',
+  buyNamed: 'Compra: {{product}}',
+  covered: 'Ja tens cobert aquest dia.',
+  atReception: 'Es paga a recepció',
+  notCompleted: 'No s’ha completat el pagament',
+  pending: 'El teu pagament està pendent de confirmació. No cal que tornis a pagar.',
+  confirmedLate: 'S’ha confirmat el teu pagament.',
+  storeDown: 'La botiga d’aplicacions no respon.',
+  offline: 'No tens connexió. La necessites per comprar.',
+  empty: 'Ara no hi ha res a la venda',
+  emptyHint: 'Pregunta a recepció.',
+  demo: {
+    title: 'Pagament de prova',
+    note: 'Això és una demostració: no es cobra res.',
+    pay: 'Paga {{price}}',
+    fail: 'Prova un pagament fallit',
+  },
+  status: {
+    paid: 'Pagada',
+    pending: 'Pendent',
+    failed: 'No completada',
+    refunded: 'Reemborsada',
+  },
+  method: {
+    cash: 'Efectiu',
+    card: 'Targeta',
+    transfer: 'Transferència',
+    free: 'Gratuït',
+    app_store: 'App Store',
+    play_store: 'Google Play',
+    local: 'Pagament de prova',
+  },
+  receipt: {
+    title: 'Rebut',
+    paid: 'Pagament completat',
+    pending: 'Pagament pendent',
+    refunded: 'Compra reemborsada',
+    product: 'Producte',
+    amount: 'Import',
+    method: 'Forma de pagament',
+    date: 'Data',
+    reference: 'Referència',
+    toCode: 'Mostra el meu QR',
+    toClass: 'Torna a la classe',
+  },
+};

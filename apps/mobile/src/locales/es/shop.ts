@@ -1,4 +1,56 @@
 import type { shop as source } from '../en/shop';
 import type { Translation } from '../translation';
 
-export const shop: Translation<typeof source> = {};
+export const shop: Translation<typeof source> = {
+  title: 'Tienda',
+  subtitle: 'Pases de día y abonos',
+  passHint: 'Entra y sal todo el día',
+  planHint_one: '{{count}} día, sin renovación automática',
+  planHint_other: '{{count}} días, sin renovación automática',
+  validity: 'Validez',
+  buy: 'Comprar',
+  buyNamed: 'Comprar: {{product}}',
+  covered: 'Ya tienes cubierto ese día.',
+  atReception: 'Se paga en recepción',
+  notCompleted: 'Pago no completado',
+  pending: 'Tu pago está pendiente de confirmación. No hace falta que vuelvas a pagar.',
+  confirmedLate: 'Tu pago se ha confirmado.',
+  storeDown: 'La tienda de aplicaciones no responde.',
+  offline: 'Estás sin conexión. La necesitas para comprar.',
+  empty: 'Ahora no hay nada a la venta',
+  emptyHint: 'Pregunta en recepción.',
+  demo: {
+    title: 'Pago de prueba',
+    note: 'Esto es una demostración: no se cobra nada.',
+    pay: 'Pagar {{price}}',
+    fail: 'Probar un pago fallido',
+  },
+  status: {
+    paid: 'Pagada',
+    pending: 'Pendiente',
+    failed: 'No completada',
+    refunded: 'Reembolsada',
+  },
+  method: {
+    cash: 'Efectivo',
+    card: 'Tarjeta',
+    transfer: 'Transferencia',
+    free: 'Gratis',
+    app_store: 'App Store',
+    play_store: 'Google Play',
+    local: 'Pago de prueba',
+  },
+  receipt: {
+    title: 'Recibo',
+    paid: 'Pago completado',
+    pending: 'Pago pendiente',
+    refunded: 'Compra reembolsada',
+    product: 'Producto',
+    amount: 'Importe',
+    method: 'Forma de pago',
+    date: 'Fecha',
+    reference: 'Referencia',
+    toCode: 'Ver mi QR',
+    toClass: 'Volver a la clase',
+  },
+};

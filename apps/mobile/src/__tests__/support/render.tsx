@@ -1,0 +1,82 @@
+import type { Center, Endpoint, LiveTopic, Profile } from '@center/core/contracts';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { queryClient } from '@configs/queryClient';
+import { navigationRef } from '@routes/navigation';
+import { listenLive } from '@services/live.service';
+import { beginSession, endSession, saveAccount } from '@services/session.service';
+import { useCenterStore } from '@stores/center.store';
+import { useClockStore } from '@stores/clock.store';
+import { useConnectionStore } from '@stores/connection.store';
+import { rememberLanguage } from '@stores/language.store';
+import { useReceiptsStore } from '@stores/receipts.store';
+import type { Account } from '@stores/session.store';
+
+import { App } from '../../App';
+import { api } from './fakeApi';
+import { CENTER, MEMBER, MEMBERSHIP, NOW, QR_SECRET } from './samples';
+
+interface Options extends Partial<Omit<Account, 'profile'>> {
+  /** Changes to the sample member, or null to start signed out. */
+  profile?: Partial<Profile> | null;
+  center?: Partial<Center>;
+}
+
+/** Answers what every signed-in app asks, unless the test already has. */
+function answerTheBasics(center: Center, profile: Profile, entitlements: Account['entitlements']) {
+  const server_time = new Date(NOW).toISOString();
+  const basics: Partial<Record<Endpoint, object>> = {
+    'GET /center': center,
+    'GET /me': () => profile,
+    'PATCH /me': ({ body }) => (profile = { ...profile, ...body }),
+    'GET /me/access': { qr_secret: QR_SECRET, entitlements, server_time },
+    'GET /me/stats': { streak: 0, total_classes: 0, training_days_this_month: 0 },
+    'GET /notifications': { items: [], unread_count: 0 },
+    'GET /bookings': { items: [] },
+    'GET /disciplines': { items: [] },
+    'GET /products': { items: [] },
+    'GET /purchases': { items: [] },
+    'GET /welcome-messages': { items: [] },
+    'POST /devices': {},
+  };
+  for (const [endpoint, data] of Object.entries(basics) as [Endpoint, object][]) {
+    if (!api.isAnswered(endpoint)) api.answer(endpoint, data);
+  }
+}
+
+/** A cold start of the whole app at `/app/<link>`, by default as a member with a running plan. */
+export async function renderApp(link: string, options: Options = {}) {
+  const { profile: changes, center: centerChanges, entitlements = [MEMBERSHIP], ...rest } = options;
+  const center = { ...CENTER, ...centerChanges };
+  const profile = { ...MEMBER, ...changes };
+  answerTheBasics(center, profile, entitlements);
+  useCenterStore.setState(center);
+  useClockStore.setState({ offset: NOW - Date.now() });
+  if (changes !== null) {
+    await beginSession({ profile, qr_secret: QR_SECRET, access_token: 'a', refresh_token: 'r' });
+    await saveAccount({ entitlements, accessFetchedAt: NOW, ...rest });
+  }
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(`https://center.test/app/${link}`);
+  const app = render(<App />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  return app;
+}
+
+export const currentRoute = () => navigationRef.getCurrentRoute();
+
+/** The server says over the live connection that something changed. */
+export async function hearLive(topic: LiveTopic) {
+  await act(async () => jest.mocked(listenLive).mock.lastCall?.[0].onTopic(topic));
+}
+
+afterEach(async () => {
+  cleanup();
+  await endSession();
+  queryClient.clear();
+  useConnectionStore.setState({ connected: true, reachable: true });
+  useReceiptsStore.setState({ held: [], orderedDay: undefined });
+  rememberLanguage({ chosen: null, profile: null, sentTo: null });
+  await AsyncStorage.clear();
+});

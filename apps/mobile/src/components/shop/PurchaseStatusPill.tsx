@@ -1,0 +1,17 @@
+import type { Purchase } from '@center/core/contracts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Pill } from '@components/ui/Pill';
+
+export const PURCHASE_TONES = {
+  paid: 'success',
+  pending: 'warning',
+  failed: 'danger',
+  refunded: 'neutral',
+} as const;
+
+export function PurchaseStatusPill({ status }: Pick<Purchase, 'status'>): ReactElement {
+  const { t } = useTranslation();
+  return <Pill label={t(`shop.status.${status}`)} tone={PURCHASE_TONES[status]} />;
+}

@@ -1,0 +1,47 @@
+import { addDays, DAY_PASS_MAX_DAYS_AHEAD, localDate, MINUTE } from '@center/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProductList } from '@components/shop/ProductList';
+import { DetailHeader } from '@components/ui/DetailHeader';
+import { EmptyState } from '@components/ui/EmptyState';
+import { OfflineNotice } from '@components/ui/OfflineNotice';
+import { QueryView } from '@components/ui/QueryView';
+import { Screen } from '@components/ui/Screen';
+import { useCenter } from '@hooks/useCenter';
+import { useNow } from '@hooks/useNow';
+import { useProducts } from '@hooks/useShop';
+import type { ScreenProps } from '@routes/defineScreen';
+import { navigate } from '@routes/navigation';
+
+/** Class Detail names its class and that class's day. */
+type Params = { day?: string; classId?: string } | undefined;
+
+export function ShopScreen({ route: { params } }: ScreenProps<Params>): ReactElement {
+  const { t } = useTranslation();
+  const products = useProducts();
+  const today = localDate(useNow(MINUTE), useCenter().time_zone);
+  const days = Array.from({ length: DAY_PASS_MAX_DAYS_AHEAD + 1 }, (_, n) => addDays(today, n));
+
+  return (
+    <Screen
+      header={<DetailHeader title={t('shop.title')} subtitle={t('shop.subtitle')} />}
+      onRefresh={products.refetch}
+    >
+      <OfflineNotice message={t('shop.offline')} />
+      <QueryView query={products}>
+        {(items) =>
+          items.length === 0 ? (
+            <EmptyState icon="bag-handle" title={t('shop.empty')} hint={t('shop.emptyHint')} />
+          ) : (
+            <ProductList
+              products={items}
+              day={days.find((day) => day === params?.day) ?? today}
+              onPaid={(id) => navigate('Receipt', { id, classId: params?.classId })}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
