@@ -24,11 +24,14 @@ interface Context {
   format: Formats;
 }
 
-export function deadlineNote(deadline: number, t: TFunction, format: Formats): string {
-  return t('booking.note.deadline', {
-    day: format.shortDay(deadline),
-    time: format.time(deadline),
-  });
+export function deadlineNote(
+  deadline: number,
+  { now, t, format }: Omit<Context, 'session'>,
+): string {
+  const [day, time] = [format.shortDay(deadline), format.time(deadline)];
+  return day === format.shortDay(now)
+    ? t('booking.note.deadlineToday', { time })
+    : t('booking.note.deadline', { day, time });
 }
 
 export function actionFace(
@@ -68,7 +71,11 @@ export function actionFace(
           };
     }
     case 'cancel':
-      return { status: booked, button: cancel, note: deadlineNote(action.deadline, t, format) };
+      return {
+        status: booked,
+        button: cancel,
+        note: deadlineNote(action.deadline, { now, t, format }),
+      };
     case 'too_late':
       if (hasEnded(session, now)) return { status: finished };
       return {

@@ -7,6 +7,10 @@ import { colors, type ColorName } from '@constants/theme';
 import type { DisciplineLook } from '@hooks/useDisciplines';
 
 import { isOver, standingOf, type Standing } from './standing';
+import type { GridBlock } from './weekLayout';
+
+export const BLOCK_LINE_HEIGHT = 14;
+const BLOCK_PADDING = 8;
 
 interface Line {
   text: string;
@@ -15,16 +19,17 @@ interface Line {
   struck?: boolean;
 }
 
-/** What a block of the week grid shows, most important line first, and how it is read out. */
+/** What a block of the week grid shows, and how it is read out. */
 export interface BlockFace {
   label: string;
   ground: string;
-  edge: string;
+  /** The stripe on top: one colour for each class. */
+  edges: string[];
   lines: Line[];
   icon?: { name: IconName; color: ColorName };
 }
 
-export interface FaceContext {
+interface Context {
   t: TFunction;
   format: Formats;
   lookOf: (disciplineId: string) => DisciplineLook;
@@ -43,16 +48,12 @@ const MARKS: Partial<Record<Standing, IconName>> = {
 const GREY = { color: colors.faded, soft: colors['neutral-soft'], ink: colors.muted };
 
 /** "Muay Thai" is "Muay", and "Karate" is "Kar". */
-export function shortName(name: string): string {
+function shortName(name: string): string {
   const letters = [...(name.split(/[\s-]/)[0] ?? name)];
   return letters.slice(0, letters.length > 4 ? 3 : 4).join('');
 }
 
-function classFace(
-  session: ScheduledClass,
-  context: FaceContext,
-): BlockFace & { lines: [Line, ...Line[]] } {
-  const { t, format, lookOf, now, roomy } = context;
+function classFace(session: ScheduledClass, { t, format, lookOf, now, roomy }: Context): BlockFace {
   const { starts_at, my_booking, spots_left: free, capacity } = session;
   const look = lookOf(session.discipline_id);
   const over = isOver(session, now);
@@ -62,52 +63,52 @@ function classFace(
   const filled = !over && (standing === 'booked' || standing === 'attended');
   const color = filled ? colors.white : shades.ink;
 
-  const places = t('schedule.free', { free, capacity });
+  const time = format.time(starts_at);
   const state =
     standing === 'open'
-      ? places
+      ? t('schedule.free', { free, capacity })
       : t(`schedule.standing.${standing}`, { position: my_booking?.waitlist_pos ?? 1 });
-  const brief = free === 0 ? t('schedule.full') : t('schedule.freeShort', { free });
-  const details = [
-    ...(roomy ? [format.time(starts_at)] : []),
-    ...(standing === 'open' ? [roomy && free > 0 ? places : brief] : []),
-  ];
+  const name = roomy ? look.name : shortName(look.name);
+  const lines: Line[] = [{ text: name, color, bold: true, struck: standing === 'cancelled' }];
+  if (standing === 'open') {
+    const places = roomy ? state : t('schedule.freeShort', { free });
+    lines.push({ text: free === 0 ? t('schedule.full') : places, color });
+  }
+  if (roomy) lines.push({ text: time, color });
 
   return {
-    label: `${look.name}, ${format.weekday(starts_at)} ${format.time(starts_at)}, ${state}`,
+    label: `${look.name}, ${format.weekday(starts_at)} ${time}, ${state}`,
     ground: filled ? shades.ink : shades.soft,
-    edge: filled ? shades.ink : shades.color,
-    lines: [
-      {
-        text: roomy ? look.name : shortName(look.name),
-        color,
-        bold: true,
-        struck: standing === 'cancelled',
-      },
-      ...details.map((text) => ({ text, color })),
-    ],
+    edges: [filled ? shades.ink : shades.color],
+    lines,
     icon: mark && { name: mark, color: filled ? 'white' : over ? 'muted' : 'warning-ink' },
   };
 }
 
+/** A stack lists its classes by name, unless one is mine: then it stands out as that class. */
 export function blockFace(
-  classes: [ScheduledClass, ...ScheduledClass[]],
-  context: FaceContext,
+  { classes, height }: GridBlock<ScheduledClass>,
+  context: Context,
 ): BlockFace {
-  if (classes.length === 1) return classFace(classes[0], context);
+  const room = Math.floor((height - BLOCK_PADDING) / BLOCK_LINE_HEIGHT);
+  if (classes.length === 1) {
+    const face = classFace(classes[0], context);
+    return { ...face, lines: face.lines.slice(0, face.icon ? room - 1 : room) };
+  }
 
-  const { t, now } = context;
-  const over = classes.every((one) => isOver(one, now));
-  const mine = classes.find(({ my_booking }) => my_booking);
-  const lead = mine ?? classes.find((one) => !isOver(one, now)) ?? classes[0];
-  const face = classFace(lead, context);
-  const [name] = face.lines;
-  const labels = classes.map((one) => classFace(one, context).label);
+  const faces = classes.map((one) => classFace(one, context));
+  const mine = faces.find((_, index) => classes[index]?.my_booking);
+  const names = (mine ? [mine] : faces).flatMap(({ lines }) => lines.slice(0, 1));
+  const listed = names.slice(0, names.length > room ? room - 1 : room);
+  const unlisted = classes.length - listed.length;
+  const more = { text: `+${unlisted}`, color: mine?.lines[0]?.color ?? colors.muted };
+  const heading = context.t('schedule.simultaneous', { number: classes.length });
 
   return {
-    ...face,
-    label: `${t('schedule.simultaneous', { number: classes.length })}: ${labels.join('; ')}`,
-    edge: over ? face.edge : colors.ink,
-    lines: [name, { text: `+${classes.length - 1}`, color: name.color, bold: true }],
+    label: `${heading}: ${faces.map(({ label }) => label).join('; ')}`,
+    ground: mine?.ground ?? colors['neutral-soft'],
+    edges: faces.flatMap(({ edges }) => edges),
+    lines: unlisted > 0 ? [...listed, more] : listed,
+    icon: room > 2 ? mine?.icon : undefined,
   };
 }

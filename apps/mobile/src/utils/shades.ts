@@ -1,8 +1,10 @@
+import { colors } from '@constants/theme';
+
 export interface Shades {
   /** The colour as staff chose it, for stripes and dots. */
   color: string;
   soft: string;
-  /** Reads on `soft` and carries white text, whichever colour was chosen. */
+  /** Reads on `soft` and on light grey, and carries white text, whichever colour was chosen. */
   ink: string;
 }
 
@@ -32,7 +34,8 @@ export function contrast(light: string, dark: string): number {
 function computeShades(color: string): Shades {
   const soft = mix(color, 255, 0.85);
   let ink = color;
-  while (contrast(soft, ink) < AA_CONTRAST) ink = mix(ink, 0, 0.08);
+  const grounds = [soft, colors['neutral-soft']];
+  while (grounds.some((ground) => contrast(ground, ink) < AA_CONTRAST)) ink = mix(ink, 0, 0.08);
   return { color, soft, ink };
 }
 

@@ -27,7 +27,8 @@ export function UpcomingBooking({ booking }: { booking: BookedClass }): ReactEle
   const online = useOnline();
   const { session } = booking;
   const name = useClassName(session);
-  const action = actionOnBooking(booking, session, useNow(SECOND));
+  const now = useNow(SECOND);
+  const action = actionOnBooking(booking, session, now);
   const [asking, setAsking] = useFlagFor(action.kind);
   // In a browser, letting go of the mouse after a swipe is also a click on the card.
   const [swiping, setSwiping] = useState(false);
@@ -44,7 +45,7 @@ export function UpcomingBooking({ booking }: { booking: BookedClass }): ReactEle
   const label = t(action.kind === 'leave_waitlist' ? 'booking.mine.leave' : 'common.cancel');
 
   function note(): string {
-    if (action.kind === 'cancel') return deadlineNote(action.deadline, t, format);
+    if (action.kind === 'cancel') return deadlineNote(action.deadline, { now, t, format });
     return t(action.kind === 'too_late' ? 'booking.note.tooLate' : 'booking.note.waitlist');
   }
 

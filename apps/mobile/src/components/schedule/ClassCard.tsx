@@ -56,7 +56,7 @@ export const ClassCard = memo(function ClassCard({
       >
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
           <View className="max-w-full grow basis-44 flex-row gap-3">
-            <View className="min-w-14">
+            <View className={dated ? 'min-w-[4.25rem]' : 'min-w-14'}>
               <Text variant="heading" color={ink} className={struck}>
                 {format.time(session.starts_at)}
               </Text>

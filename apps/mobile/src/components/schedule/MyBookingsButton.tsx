@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
-import { shadows } from '@constants/theme';
 import { useUpcomingBookings } from '@hooks/useMyBookings';
 import { navigate } from '@routes/navigation';
 
@@ -16,14 +15,14 @@ export function MyBookingsButton(): ReactElement {
     <Touchable
       aria-label={number ? t('booking.mine.titleWithCount', { number }) : t('booking.mine.title')}
       onPress={() => navigate('MyBookings')}
-      className="bg-ink max-w-full flex-row items-center gap-2 rounded-full px-4 py-3"
-      style={shadows.overlay}
+      className="bg-brand-deep min-w-11 flex-row items-center justify-center gap-1 rounded-2xl px-3"
     >
       <Icon name="bookmark" size={18} color="white" />
-      <Text variant="label" color="white" className="shrink">
-        {t('booking.mine.title')}
-        {number ? ` · ${number}` : ''}
-      </Text>
+      {number ? (
+        <Text variant="label" color="white">
+          {number}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }

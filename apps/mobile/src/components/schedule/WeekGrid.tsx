@@ -63,7 +63,7 @@ export function WeekGrid({ monday, sessions }: Props): ReactElement {
           <GridBlockView
             key={block.classes[0].id}
             block={block}
-            face={blockFace(block.classes, {
+            face={blockFace(block, {
               t,
               format,
               lookOf,

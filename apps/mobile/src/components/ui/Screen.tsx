@@ -13,8 +13,6 @@ interface Props extends FrameProps {
   wide?: boolean;
   /** The children, by index, that stay at the top once scrolled there. */
   sticky?: number[];
-  /** A button that floats over the bottom corner. Content scrolls clear of it. */
-  floating?: ReactNode;
   scrollRef?: Ref<ScrollView>;
   onRefresh?: () => Promise<unknown>;
 }
@@ -25,7 +23,6 @@ export function Screen({
   scroll = true,
   wide,
   sticky,
-  floating,
   scrollRef,
   onRefresh,
   ...frame
@@ -37,7 +34,7 @@ export function Screen({
         <ScrollView
           ref={scrollRef}
           stickyHeaderIndices={sticky}
-          contentContainerClassName={`${column} grow ${floating ? 'pb-20' : ''}`}
+          contentContainerClassName={`${column} grow`}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
         >
@@ -46,7 +43,6 @@ export function Screen({
       ) : (
         <View className={`${column} flex-1`}>{children}</View>
       )}
-      {floating ? <View className="absolute bottom-3 right-4 max-w-[90%]">{floating}</View> : null}
     </ScreenFrame>
   );
 }

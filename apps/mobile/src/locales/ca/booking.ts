@@ -27,6 +27,7 @@ export const booking: Translation<typeof source> = {
     overlaps: 'Coincideix amb una altra classe teva.',
     waitlist: 'Si s’allibera una plaça, és per a qui fa més temps que espera. T’avisarem.',
     deadline: 'Pots cancel·lar fins {{day}} a les {{time}}',
+    deadlineToday: 'Pots cancel·lar fins avui a les {{time}}',
     tooLate: 'Massa tard per cancel·lar',
     opens: 'Les reserves s’obren {{day}} a les {{time}}',
     dailyLimit: 'Aquest dia ja tens {{limit}} reserves, que és el màxim.',

@@ -26,6 +26,7 @@ export const schedule: Translation<typeof source> = {
     started: 'En curs',
     finished: 'Acabada',
   },
+  showEarlier: 'Mostra {{number}} classes anteriors',
   emptyDay: 'Aquest dia no hi ha classes',
   emptyWeek: 'Aquesta setmana no hi ha classes',
   goToDay: 'Ves a {{day}}',

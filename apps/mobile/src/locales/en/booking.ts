@@ -24,6 +24,7 @@ export const booking = {
     overlaps: 'It overlaps another class of yours.',
     waitlist: 'If a place frees up, it goes to the first in line. We’ll let you know.',
     deadline: 'You can cancel until {{day}} at {{time}}',
+    deadlineToday: 'You can cancel until {{time}} today',
     tooLate: 'Too late to cancel',
     opens: 'Booking opens on {{day}} at {{time}}',
     dailyLimit: 'You already have {{limit}} bookings that day, which is the limit.',

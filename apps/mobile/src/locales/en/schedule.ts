@@ -23,6 +23,7 @@ export const schedule = {
     started: 'In progress',
     finished: 'Finished',
   },
+  showEarlier: 'Show {{number}} earlier classes',
   emptyDay: 'No classes this day',
   emptyWeek: 'No classes this week',
   goToDay: 'See {{day}}',

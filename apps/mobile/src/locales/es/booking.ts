@@ -27,6 +27,7 @@ export const booking: Translation<typeof source> = {
     overlaps: 'Coincide con otra de tus clases.',
     waitlist: 'Si se libera una plaza, es para quien lleva más tiempo esperando. Te avisaremos.',
     deadline: 'Puedes cancelar hasta el {{day}} a las {{time}}',
+    deadlineToday: 'Puedes cancelar hasta hoy a las {{time}}',
     tooLate: 'Demasiado tarde para cancelar',
     opens: 'Las reservas se abren el {{day}} a las {{time}}',
     dailyLimit: 'Ya tienes {{limit}} reservas ese día, que es el máximo.',

@@ -26,6 +26,7 @@ export const schedule: Translation<typeof source> = {
     started: 'En curso',
     finished: 'Terminada',
   },
+  showEarlier: 'Ver {{number}} clases anteriores',
   emptyDay: 'No hay clases este día',
   emptyWeek: 'No hay clases esta semana',
   goToDay: 'Ver el {{day}}',

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 
 import { ClassesOf, type ScheduleView } from '@components/schedule/ClassesOf';
-import { ClassList } from '@components/schedule/ClassList';
 import { DatePager } from '@components/schedule/DatePager';
+import { DayClasses } from '@components/schedule/DayClasses';
 import { DisciplineFilter } from '@components/schedule/DisciplineFilter';
 import { AXIS_WIDTH } from '@components/schedule/GridHours';
 import { LastUpdated } from '@components/schedule/LastUpdated';
@@ -64,7 +64,6 @@ export function ScheduleScreen(): ReactElement {
       sticky={view === 'week' ? [1] : undefined}
       scrollRef={scrollRef}
       onRefresh={week.refetch}
-      floating={<MyBookingsButton />}
     >
       <View className="gap-3">
         <ListHeader
@@ -83,7 +82,12 @@ export function ScheduleScreen(): ReactElement {
           <ZoneNotice />
         </ListHeader>
         <LastUpdated query={week} />
-        <DisciplineFilter value={disciplineId} onChange={setDisciplineId} />
+        <View className="flex-row">
+          <View className="flex-1 pr-6">
+            <DisciplineFilter value={disciplineId} onChange={setDisciplineId} />
+          </View>
+          <MyBookingsButton />
+        </View>
       </View>
       {view === 'week' && (
         <View className="rounded-t-3xl bg-white px-1 pb-0.5 pt-2">
@@ -96,7 +100,7 @@ export function ScheduleScreen(): ReactElement {
         <DatePager testID="classes" date={day} step={1} onTurn={move} className="-mb-3 grow pb-3">
           {(date) => (
             <ClassesOf {...choice} date={date}>
-              {(sessions) => <ClassList sessions={sessions} />}
+              {(sessions) => <DayClasses sessions={sessions} />}
             </ClassesOf>
           )}
         </DatePager>
