@@ -2,4 +2,5 @@
 // whatever two chunks share, such as zod, back into the first load.
 export { FirstRunScreen } from './auth/FirstRunScreen';
 export { DoorKioskScreen } from './door/DoorKioskScreen';
+export { EditProfileScreen } from './member/EditProfileScreen';
 export { MyBookingsScreen } from './member/MyBookingsScreen';

@@ -3,6 +3,8 @@ import { useOpenPayments } from '@hooks/useCheckout';
 import { useLanguageSync } from '@hooks/useLanguageSync';
 import { useLive } from '@hooks/useLive';
 import { useMeSync } from '@hooks/useMe';
+import { usePush } from '@hooks/usePush';
+import { useReminders } from '@hooks/useReminders';
 import { useScheduleSync } from '@hooks/useScheduleSync';
 
 /** Work that runs, whatever the screen, while a member is signed in and past the lock. */
@@ -13,5 +15,7 @@ export function MemberServices(): null {
   useLive();
   useLanguageSync();
   useOpenPayments();
+  usePush();
+  useReminders();
   return null;
 }

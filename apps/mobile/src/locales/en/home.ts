@@ -1,1 +1,26 @@
-export const home = {} as const;
+export const home = {
+  title: 'Home',
+  greeting: 'Hi, {{name}}',
+  inbox_zero: 'Notifications',
+  inbox_one: 'Notifications, {{count}} unread',
+  inbox_other: 'Notifications, {{count}} unread',
+  stat: {
+    streak_one: 'Week streak',
+    streak_other: 'Week streak',
+    total_classes_one: 'Class in total',
+    total_classes_other: 'Classes in total',
+    training_days_this_month_one: 'Day this month',
+    training_days_this_month_other: 'Days this month',
+  },
+  nextClass: 'Your next class',
+  firstClass: 'No classes yet – book your first',
+  nothingBooked: 'Nothing booked – pick your next class',
+  nearby: 'You’re near the center',
+  showCode: 'Show my QR',
+  shortcut: {
+    Access: 'My QR',
+    Schedule: 'Book',
+    Shop: 'Shop',
+    Community: 'Community',
+  },
+} as const;

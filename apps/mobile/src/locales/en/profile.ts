@@ -1,1 +1,31 @@
-export const profile = {} as const;
+export const profile = {
+  title: 'Profile',
+  plan: {
+    title: 'Membership',
+    running: 'Active',
+    queued: 'Upcoming',
+    none: 'You have no membership or pass.',
+    toShop: 'Go to the Shop',
+  },
+  details: 'Personal details',
+  birthDate: 'Birth date',
+  phone: 'Phone',
+  phoneField: 'Phone (optional)',
+  emergencyContact: 'Emergency contact',
+  notSet: 'Not given',
+  edit: 'Edit details',
+  saved: 'Your details are saved.',
+  emailHint: 'To change your e-mail address, ask at reception.',
+  purchases: 'Purchase history',
+  noPurchases: 'You haven’t bought anything yet.',
+  olderPurchases: 'Show older ones',
+  deletion: {
+    action: 'Request data deletion',
+    question: 'Delete your data?',
+    effect:
+      'Within 30 days the center deletes your profile, bookings, posts and photos, and any plan you hold ends. Purchases are kept without your name. Until then you can withdraw the request.',
+    confirm: 'Send the request',
+    requested: 'You asked us to delete your data. It will be gone by {{date}}.',
+    withdraw: 'Withdraw the request',
+  },
+} as const;

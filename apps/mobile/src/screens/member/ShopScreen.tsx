@@ -1,4 +1,4 @@
-import { addDays, DAY_PASS_MAX_DAYS_AHEAD, localDate, MINUTE } from '@center/core';
+import { addDays, DAY_PASS_MAX_DAYS_AHEAD } from '@center/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +8,8 @@ import { EmptyState } from '@components/ui/EmptyState';
 import { OfflineNotice } from '@components/ui/OfflineNotice';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
-import { useCenter } from '@hooks/useCenter';
-import { useNow } from '@hooks/useNow';
 import { useProducts } from '@hooks/useShop';
+import { useToday } from '@hooks/useToday';
 import type { ScreenProps } from '@routes/defineScreen';
 import { navigate } from '@routes/navigation';
 
@@ -20,7 +19,7 @@ type Params = { day?: string; classId?: string } | undefined;
 export function ShopScreen({ route: { params } }: ScreenProps<Params>): ReactElement {
   const { t } = useTranslation();
   const products = useProducts();
-  const today = localDate(useNow(MINUTE), useCenter().time_zone);
+  const today = useToday();
   const days = Array.from({ length: DAY_PASS_MAX_DAYS_AHEAD + 1 }, (_, n) => addDays(today, n));
 
   return (

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BookedClassCard } from '@components/schedule/BookedClassCard';
+import { Button } from '@components/ui/Button';
+import { Card } from '@components/ui/Card';
+import { ListRow } from '@components/ui/ListRow';
+import { QueryView } from '@components/ui/QueryView';
+import { SectionTitle } from '@components/ui/SectionTitle';
+import { SkeletonCards } from '@components/ui/Skeleton';
+import { useTrainingStats } from '@hooks/useDashboard';
+import { useNextBooking, useUpcomingBookings } from '@hooks/useMyBookings';
+import { navigate } from '@routes/navigation';
+
+function NothingBooked(): ReactElement {
+  const { t } = useTranslation();
+  const { data, isPending } = useTrainingStats();
+  if (isPending) return <SkeletonCards count={1} />;
+  return (
+    <Card>
+      <ListRow
+        testID="nothing-booked"
+        icon="calendar"
+        title={t(data?.total_classes === 0 ? 'home.firstClass' : 'home.nothingBooked')}
+        onPress={() => navigate('Schedule')}
+      />
+    </Card>
+  );
+}
+
+export function NextClass(): ReactElement {
+  const { t } = useTranslation();
+  const next = useNextBooking();
+
+  return (
+    <>
+      <SectionTitle
+        title={t('home.nextClass')}
+        trailing={
+          next && (
+            <Button
+              compact
+              variant="ghost"
+              className="-my-2"
+              label={t('booking.mine.title')}
+              onPress={() => navigate('MyBookings')}
+            />
+          )
+        }
+      />
+      <QueryView query={useUpcomingBookings()} skeleton={<SkeletonCards count={1} />}>
+        {() => (next ? <BookedClassCard booking={next} /> : <NothingBooked />)}
+      </QueryView>
+    </>
+  );
+}
