@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { LOCALES } from '../language/locale';
 import { parseTypedDate } from '../rules/typedText';
 import type { ValidationKey } from './refusals';
 
@@ -12,8 +13,8 @@ export const id = z.string().meta({ format: 'uuid' });
 export const instant = z.string().meta({ format: 'date-time' });
 export const date = z.string().meta({ format: 'date' });
 
-export const localeSchema = z.enum(['es', 'ca', 'en']);
-export type Locale = z.infer<typeof localeSchema>;
+export const localeSchema = z.enum(LOCALES);
+export type { Locale } from '../language/locale';
 
 export const localizedNameSchema = z.object({
   name_es: z.string(),

@@ -17,14 +17,18 @@ export interface DiaryEntry {
   session: ClassTime & Pick<ClassSession, 'id'>;
 }
 
-export interface BookingSituation {
-  session: DiaryEntry['session'] &
-    Pick<ClassSession, 'status'> & { spots_left: number; my_booking: HeldBooking | null };
+interface Claim {
+  session: DiaryEntry['session'];
   /** The member's upcoming bookings; one for this very class is ignored. */
   diary: readonly DiaryEntry[];
   entitlements: readonly Coverage[];
   now: number;
   zone: string;
+}
+
+export interface BookingSituation extends Claim {
+  session: Claim['session'] &
+    Pick<ClassSession, 'status'> & { spots_left: number; my_booking?: HeldBooking | null };
 }
 
 export type ActionOnBooking =
@@ -77,25 +81,34 @@ export function actionOnBooking(
   return now <= deadline ? { kind: 'cancel', deadline } : { kind: 'too_late' };
 }
 
-/** Whether this member may hold a place in this class, whatever the booking window says. */
-export function actionOnPlace(situation: BookingSituation): ActionOnPlace {
-  const { session, diary, entitlements, now, zone } = situation;
-  const day = localDate(session.starts_at, zone);
-  if (!entitlementAt(entitlements, session.starts_at)) return { kind: 'no_entitlement', day };
-
-  const others = diary
-    .filter((entry) => entry.session.id !== session.id)
+function otherClasses({ session, diary }: Claim): ClassTime[] {
+  return diary
     .filter(({ status }) => status !== 'cancelled' && status !== 'no_show')
-    .map((entry) => entry.session);
-  const laterThatDay = others.filter(
+    .map((entry) => entry.session)
+    .filter(({ id }) => id !== session.id);
+}
+
+/** Why this member may not hold a place in this class, or null if they may. */
+export function placeRefusal(claim: Claim): 'no_entitlement' | 'daily_limit' | null {
+  const { session, entitlements, now, zone } = claim;
+  if (!entitlementAt(entitlements, session.starts_at)) return 'no_entitlement';
+  const day = localDate(session.starts_at, zone);
+  const laterThatDay = otherClasses(claim).filter(
     (other) => !hasStarted(other, now) && localDate(other.starts_at, zone) === day,
   );
-  if (laterThatDay.length >= DAILY_BOOKING_LIMIT) return { kind: 'daily_limit' };
+  return laterThatDay.length >= DAILY_BOOKING_LIMIT ? 'daily_limit' : null;
+}
 
+/** What asking for a place would give, whatever the booking window says. */
+export function actionOnPlace(situation: BookingSituation): ActionOnPlace {
+  const { session, now, zone } = situation;
+  const kind = placeRefusal(situation);
+  if (kind === 'no_entitlement') return { kind, day: localDate(session.starts_at, zone) };
+  if (kind === 'daily_limit') return { kind };
   return {
     kind: session.spots_left > 0 ? 'book' : 'join_waitlist',
     binding: now > cancelDeadline(session),
-    overlaps: others.some(
+    overlaps: otherClasses(situation).some(
       (other) =>
         toMillis(other.starts_at) < classEnd(session) &&
         toMillis(session.starts_at) < classEnd(other),

@@ -96,8 +96,15 @@ export function shiftDays(instant: Instant, days: number, zone: string): number 
     .toMillis();
 }
 
-/** `count` weekly starts at the wall time of `first`, or null if one of them does not exist. */
-export function weeklyStarts(first: Instant, count: number, zone: string): number[] | null {
-  const starts = Array.from({ length: count }, (_, week) => shiftDays(first, 7 * week, zone));
+/** `count` weekly starts at the wall time of `first`, after `skipped` weeks; null if one does not exist. */
+export function weeklyStarts(
+  first: Instant,
+  count: number,
+  zone: string,
+  skipped = 0,
+): number[] | null {
+  const starts = Array.from({ length: count }, (_, week) =>
+    shiftDays(first, 7 * (skipped + week), zone),
+  );
   return starts.every((start) => localTime(start, zone) === localTime(first, zone)) ? starts : null;
 }

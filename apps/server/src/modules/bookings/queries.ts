@@ -1,0 +1,78 @@
+import { DAY, type DiaryEntry, toIso } from '@center/core';
+import type {
+  BookedClass,
+  Booking,
+  BookingStatus,
+  Page,
+  ParsedInput,
+} from '@center/core/contracts';
+import { and, asc, desc, eq, getTableColumns, gte, not, type SQL, sql } from 'drizzle-orm';
+
+import { isAnyOf, toPage } from '../../db/queries';
+import { bookings, classSessions } from '../../db/schema';
+import type { Db } from '../../db/store';
+import { groupBy } from '../../utils/groupBy';
+
+export type BookingRow = typeof bookings.$inferSelect;
+
+/** Written out, not bound, so that prepared statements can use the partial indexes. */
+export function statusIn(...statuses: readonly BookingStatus[]): SQL {
+  return sql`${bookings.status} in (${sql.raw(statuses.map((status) => `'${status}'`).join())})`;
+}
+
+export const isLive = sql`${bookings.status} <> 'cancelled'`;
+export const ofItsClass = eq(classSessions.id, bookings.session_id);
+export const classEndsAt = sql`(${classSessions.starts_at} + ${classSessions.duration_min} * interval '1 minute')`;
+
+type Diary = (Booking & DiaryEntry)[];
+
+/** Each member's live bookings from a day before `from` on: all that the booking rules ask about. */
+export async function diariesOf(
+  db: Db,
+  profileIds: string[],
+  from: number,
+): Promise<Map<string, Diary>> {
+  const { id, starts_at, duration_min } = classSessions;
+  const rows = await db
+    .select({ ...getTableColumns(bookings), session: { id, starts_at, duration_min } })
+    .from(bookings)
+    .innerJoin(classSessions, ofItsClass)
+    .where(
+      and(
+        isAnyOf(bookings.profile_id, profileIds),
+        gte(bookings.class_starts_at, toIso(from - DAY)),
+        isLive,
+      ),
+    )
+    .prepare('diaries')
+    .execute();
+  return groupBy(rows, (row) => row.profile_id);
+}
+
+export async function listBookings(
+  db: Db,
+  profileId: string,
+  query: ParsedInput<'GET /bookings'>['query'],
+  now: number,
+): Promise<Page<BookedClass>> {
+  const { when, cursor, limit } = query;
+  const isUpcoming = sql`(${gte(bookings.class_starts_at, toIso(now - DAY))}
+    and ${classEndsAt} > ${toIso(now)} and (${isLive} or ${classSessions.status} = 'cancelled'))`;
+  const [direction, beyond] = when === 'upcoming' ? [asc, sql`>`] : [desc, sql`<`];
+  const afterCursor = sql`(${bookings.class_starts_at}, ${bookings.seq}) ${beyond}
+    (select class_starts_at, seq from ${bookings} where profile_id = ${profileId} and seq = ${cursor ?? 0})`;
+  const rows = await db
+    .select({ ...getTableColumns(bookings), session: classSessions })
+    .from(bookings)
+    .innerJoin(classSessions, ofItsClass)
+    .where(
+      and(
+        eq(bookings.profile_id, profileId),
+        when && { upcoming: isUpcoming, past: not(isUpcoming) }[when],
+        cursor ? afterCursor : undefined,
+      ),
+    )
+    .orderBy(direction(bookings.class_starts_at), direction(bookings.seq))
+    .limit(limit + 1);
+  return toPage(rows, query);
+}

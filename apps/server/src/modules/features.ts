@@ -1,0 +1,26 @@
+import type { Routes } from '../plugins/route';
+import { authRoutes } from './auth/routes';
+import { bookingRoutes } from './bookings/routes';
+import { catalogRoutes } from './catalog/routes';
+import { centerRoutes } from './center/routes';
+import { doorRoutes } from './door/routes';
+import { liveRoutes } from './live/routes';
+import { notificationRoutes } from './notifications/routes';
+import { passRoutes } from './passes/routes';
+import { profileRoutes } from './profile/routes';
+import { scheduleRoutes } from './schedule/routes';
+import { timetableRoutes } from './timetable/routes';
+
+export const FEATURES: Routes[] = [
+  authRoutes,
+  bookingRoutes,
+  catalogRoutes,
+  centerRoutes,
+  notificationRoutes,
+  doorRoutes,
+  liveRoutes,
+  passRoutes,
+  profileRoutes,
+  scheduleRoutes,
+  timetableRoutes,
+];

@@ -1,0 +1,51 @@
+import { PLACE_HOLDING } from '@center/core';
+import type { Face, ScheduledClass } from '@center/core/contracts';
+import { and, eq, getTableColumns, isNotNull, type SQL, sql } from 'drizzle-orm';
+
+import { isAnyOf } from '../../db/queries';
+import { bookings, classSessions, profiles } from '../../db/schema';
+import type { Db } from '../../db/store';
+import { ofItsClass, statusIn } from '../bookings/queries';
+
+const FACES_ON_A_CARD = 3;
+
+export type ClassRow = typeof classSessions.$inferSelect;
+export type CountedClass = ClassRow & Pick<ScheduledClass, 'spots_left' | 'waitlist_count'>;
+export type FacedClass = CountedClass & Pick<ScheduledClass, 'faces'>;
+
+export const holdsAPlace = statusIn(...PLACE_HOLDING);
+export const ofItsMember = eq(profiles.id, bookings.profile_id);
+/** The one test of whether other members may see who holds a place. */
+export const isVisible = sql<boolean>`${and(eq(profiles.show_in_attendee_lists, sql`true`), isNotNull(profiles.display_name))}`;
+
+function countBookings(which: SQL): SQL<number> {
+  return sql`(select count(*)::int from ${bookings} where ${and(ofItsClass, which)})`;
+}
+
+const countedColumns = {
+  ...getTableColumns(classSessions),
+  spots_left: sql<number>`${classSessions.capacity} - ${countBookings(holdsAPlace)}`,
+  waitlist_count: countBookings(statusIn('waitlisted')),
+};
+
+const faces = sql<Face[]>`array_to_json(array(
+  select json_build_object('display_name', display_name, 'avatar_url', avatar_url)
+  from ${bookings} join ${profiles} on ${ofItsMember}
+  where ${and(ofItsClass, holdsAPlace, isVisible)}
+  order by seq limit ${sql.raw(String(FACES_ON_A_CARD))}))`;
+
+export function countedClasses(db: Db, ids: string[]): Promise<CountedClass[]> {
+  return db
+    .select(countedColumns)
+    .from(classSessions)
+    .where(isAnyOf(classSessions.id, ids))
+    .prepare('counted_classes')
+    .execute();
+}
+
+export function facedClasses(db: Db, which: SQL | undefined): Promise<FacedClass[]> {
+  return db
+    .select({ ...countedColumns, faces })
+    .from(classSessions)
+    .where(which);
+}
