@@ -18,7 +18,7 @@ export function useLive(): void {
           (topic) => client.invalidateQueries({ queryKey: [topic] }),
           pauseMs,
         ),
-        onGap: () => void client.invalidateQueries(),
+        onGap: () => void client.invalidateQueries({ predicate: ({ meta }) => !meta?.public }),
       }),
     [client],
   );

@@ -11,7 +11,7 @@ import { callApi } from './api';
 
 interface LiveListener {
   onTopic(topic: LiveTopic): void;
-  /** The connection is back, and whatever changed meanwhile went unheard. */
+  /** The connection has opened, and whatever changed before then went unheard. */
   onGap(): void;
 }
 
@@ -35,9 +35,7 @@ export function listenLive({ onTopic, onGap }: LiveListener): () => void {
       maxReconnectionDelay: 20_000,
     },
   );
-  socket.onopen = () => {
-    if (attempts > 1) onGap();
-  };
+  socket.onopen = onGap;
   socket.onmessage = ({ data }) => {
     const { topics }: LiveMessage = JSON.parse(data);
     topics.forEach(onTopic);

@@ -12,6 +12,7 @@ export const access: Translation<typeof source> = {
   offlineNoCode: 'No tens connexió. La necessites per comprar un passi.',
   oldSecret:
     'Fa més de 24 hores que no s’actualitza. El codi continua funcionant; connecta’t quan puguis.',
+  nextClass: 'Propera classe',
   shop: 'Ves a la botiga',
   status: {
     active: 'Actiu',

@@ -8,6 +8,7 @@ export const access = {
   offline: 'You’re offline. Your code still works.',
   offlineNoCode: 'You’re offline. Buying a pass needs a connection.',
   oldSecret: 'Not updated for over 24 hours. Your code still works; connect when you can.',
+  nextClass: 'Next class',
   shop: 'Go to the Shop',
   status: {
     active: 'Active',

@@ -12,6 +12,7 @@ export const access: Translation<typeof source> = {
   offlineNoCode: 'No tienes conexión. La necesitas para comprar un pase.',
   oldSecret:
     'Más de 24 horas sin actualizar. Tu código sigue funcionando; conéctate cuando puedas.',
+  nextClass: 'Próxima clase',
   shop: 'Ir a la tienda',
   status: {
     active: 'Activo',

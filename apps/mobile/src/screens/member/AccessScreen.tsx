@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DoorQr } from '@components/access/DoorQr';
+import { NextClassRow } from '@components/access/NextClassRow';
 import { NoEntry } from '@components/access/NoEntry';
 import { PassHeader } from '@components/access/PassHeader';
 import { PassPending } from '@components/access/PassPending';
@@ -11,11 +12,13 @@ import { OfflineNotice } from '@components/ui/OfflineNotice';
 import { Screen } from '@components/ui/Screen';
 import { useAccessSync } from '@hooks/useAccess';
 import { useDoorPass } from '@hooks/useDoorPass';
+import { useNextBooking } from '@hooks/useMyBookings';
 
 export function AccessScreen(): ReactElement {
   const { t } = useTranslation();
   const { status, code, isSecretOld } = useDoorPass();
   const { refetch } = useAccessSync();
+  const next = useNextBooking();
 
   return (
     <Screen onRefresh={refetch}>
@@ -30,6 +33,7 @@ export function AccessScreen(): ReactElement {
         {status && !status.admits && <NoEntry state={status.state} />}
         {code && <DoorQr code={code} />}
       </Card>
+      {next && <NextClassRow session={next.session} />}
     </Screen>
   );
 }
