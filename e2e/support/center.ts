@@ -19,7 +19,10 @@ type MemberOptions = Partial<Profile> & {
 
 /** Arranges a test's center through the same API that the app uses. */
 export class Center {
-  constructor(readonly url: string) {}
+  constructor(
+    readonly url: string,
+    readonly output: () => string,
+  ) {}
 
   /** The server's clock runs on from this instant. Open pages notice at their next request. */
   async setClock(now: string) {

@@ -36,7 +36,7 @@ export const test = base.extend<Fixtures, { blankData: string }>({
     const directory = await makeDirectory();
     await cp(blankData, directory, { recursive: true });
     const server = await startDemo(directory);
-    const center = new Center(server.url);
+    const center = new Center(server.url, server.output);
     await center.setClock(START);
     await use(center);
     await server.stop();

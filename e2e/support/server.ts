@@ -10,6 +10,8 @@ const CLI = process.env.E2E_SOURCE
 
 export interface DemoServer {
   url: string;
+  /** All that it has printed, which includes its mail. */
+  output(): string;
   stop(): Promise<void>;
 }
 
@@ -37,6 +39,7 @@ export async function startDemo(dataDir: string): Promise<DemoServer> {
   }
   return {
     url,
+    output: () => output,
     async stop() {
       child.kill();
       await exited;
