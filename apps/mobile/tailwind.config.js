@@ -1,9 +1,27 @@
+const defaults = require('tailwindcss/defaultTheme');
+
 const { colors } = require('./src/constants/theme');
+
+/** A browser's text size then scales text and not the gutters, as a phone's does. */
+const inPixels = (scale) =>
+  Object.fromEntries(
+    Object.entries(scale).map(([name, size]) => [
+      name,
+      size.replace(/(.+)rem/, (_, rem) => `${rem * 16}px`),
+    ]),
+  );
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: ['./src/**/*.tsx', './src/constants/*.ts', '!./src/__tests__'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  theme: { colors, fontFamily: { sans: ['Inter', 'system-ui', 'sans-serif'] } },
+  theme: {
+    colors,
+    fontFamily: { sans: ['Inter', 'system-ui', 'sans-serif'] },
+    spacing: inPixels(defaults.spacing),
+    borderRadius: inPixels(defaults.borderRadius),
+    // A basis says how much room text needs before its row wraps, so it grows with the text.
+    extend: { flexBasis: defaults.spacing },
+  },
 };

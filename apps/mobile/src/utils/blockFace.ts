@@ -11,6 +11,7 @@ import type { GridBlock } from './weekLayout';
 
 export const BLOCK_LINE_HEIGHT = 14;
 const BLOCK_PADDING = 8;
+const WHOLE_NAME_WIDTH = 70;
 
 interface Line {
   text: string;
@@ -29,13 +30,12 @@ export interface BlockFace {
   icon?: { name: IconName; color: ColorName };
 }
 
-interface Context {
+export interface FaceContext {
   t: TFunction;
   format: Formats;
   lookOf: (disciplineId: string) => DisciplineLook;
   now: number;
-  /** Whether there is room for whole names. */
-  roomy: boolean;
+  dayWidth: number;
 }
 
 const MARKS: Partial<Record<Standing, IconName>> = {
@@ -53,7 +53,8 @@ function shortName(name: string): string {
   return letters.slice(0, letters.length > 4 ? 3 : 4).join('');
 }
 
-function classFace(session: ScheduledClass, { t, format, lookOf, now, roomy }: Context): BlockFace {
+function classFace(session: ScheduledClass, roomy: boolean, context: FaceContext): BlockFace {
+  const { t, format, lookOf, now } = context;
   const { starts_at, my_booking, spots_left: free, capacity } = session;
   const look = lookOf(session.discipline_id);
   const over = isOver(session, now);
@@ -87,16 +88,17 @@ function classFace(session: ScheduledClass, { t, format, lookOf, now, roomy }: C
 
 /** A stack lists its classes by name, unless one is mine: then it stands out as that class. */
 export function blockFace(
-  { classes, height }: GridBlock<ScheduledClass>,
-  context: Context,
+  { classes, height, lanes }: GridBlock<ScheduledClass>,
+  context: FaceContext,
 ): BlockFace {
   const room = Math.floor((height - BLOCK_PADDING) / BLOCK_LINE_HEIGHT);
+  const roomy = context.dayWidth / lanes >= WHOLE_NAME_WIDTH;
   if (classes.length === 1) {
-    const face = classFace(classes[0], context);
+    const face = classFace(classes[0], roomy, context);
     return { ...face, lines: face.lines.slice(0, face.icon ? room - 1 : room) };
   }
 
-  const faces = classes.map((one) => classFace(one, context));
+  const faces = classes.map((one) => classFace(one, roomy, context));
   const mine = faces.find((_, index) => classes[index]?.my_booking);
   const names = (mine ? [mine] : faces).flatMap(({ lines }) => lines.slice(0, 1));
   const listed = names.slice(0, names.length > room ? room - 1 : room);

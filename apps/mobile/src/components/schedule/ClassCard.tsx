@@ -55,7 +55,7 @@ export const ClassCard = memo(function ClassCard({
         className="gap-2 rounded-3xl px-4 pb-3.5 pt-[18px]"
       >
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
-          <View className="max-w-full grow basis-44 flex-row gap-3">
+          <View className="max-w-full grow basis-36 flex-row gap-3">
             <View className={dated ? 'min-w-[4.25rem]' : 'min-w-14'}>
               <Text variant="heading" color={ink} className={struck}>
                 {format.time(session.starts_at)}

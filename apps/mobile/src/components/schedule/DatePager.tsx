@@ -34,7 +34,7 @@ export function DatePager({
       <Animated.View style={{ flexGrow: 1, transform: [{ translateX }] }}>
         {(peek ? [0, peek] : [0]).map((offset) => (
           <View
-            key={addDays(date, offset * step)}
+            key={offset}
             aria-hidden={offset !== 0}
             // Untouchable during a swipe, or letting go of a mouse would open the class under it.
             className={`w-full grow px-4 ${offset ? 'absolute' : ''} ${peek ? 'pointer-events-none' : ''}`}

@@ -1,9 +1,9 @@
 import type { ScheduledClass } from '@center/core/contracts';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { Icon } from '@components/ui/Icon';
-import { BLOCK_LINE_HEIGHT, type BlockFace } from '@utils/blockFace';
+import { BLOCK_LINE_HEIGHT, blockFace, type FaceContext } from '@utils/blockFace';
 import type { GridBlock } from '@utils/weekLayout';
 
 const DAY_WIDTH = 100 / 7;
@@ -16,11 +16,16 @@ const styles = StyleSheet.create({
 
 interface Props {
   block: GridBlock<ScheduledClass>;
-  face: BlockFace;
-  onPress: () => void;
+  context: FaceContext;
+  onPress: (block: GridBlock<ScheduledClass>) => void;
 }
 
-export function GridBlockView({ block, face, onPress }: Props): ReactElement {
+export const GridBlockView = memo(function GridBlockView({
+  block,
+  context,
+  onPress,
+}: Props): ReactElement {
+  const face = blockFace(block, context);
   const { day, lane, lanes, top, height } = block;
   const left = (day + lane / lanes) * DAY_WIDTH;
 
@@ -28,7 +33,7 @@ export function GridBlockView({ block, face, onPress }: Props): ReactElement {
     <Pressable
       role="button"
       aria-label={face.label}
-      onPress={onPress}
+      onPress={() => onPress(block)}
       className="absolute items-center overflow-hidden rounded-[9px] border border-white pt-[6px] active:opacity-70"
       style={{
         top,
@@ -59,4 +64,4 @@ export function GridBlockView({ block, face, onPress }: Props): ReactElement {
       {face.icon && <Icon name={face.icon.name} color={face.icon.color} size={BLOCK_LINE_HEIGHT} />}
     </Pressable>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { daysBetween, localDate, MINUTE, type LocalDate } from '@center/core';
 import type { ScheduledClass } from '@center/core/contracts';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { useCenter } from '@hooks/useCenter';
 import { useDisciplineLook } from '@hooks/useDisciplines';
 import { useFormat } from '@hooks/useFormat';
 import { useNow } from '@hooks/useNow';
-import { blockFace } from '@utils/blockFace';
+import { useSecondPass } from '@hooks/useSecondPass';
 import { layOutWeek, minuteOfDay, offsetOf, type GridBlock } from '@utils/weekLayout';
 
 import { openClass } from './ClassCard';
@@ -21,7 +21,7 @@ import { AXIS_WIDTH, GridHours } from './GridHours';
 const MAX_WIDTH = 1152;
 const CHROME_WIDTH = 40 + AXIS_WIDTH;
 const LANE_WIDTH = 44;
-const ROOMY_WIDTH = 70;
+const HEADER_HEIGHT = 300;
 
 interface Props {
   monday: LocalDate;
@@ -34,7 +34,8 @@ export function WeekGrid({ monday, sessions }: Props): ReactElement {
   const lookOf = useDisciplineLook();
   const now = useNow(MINUTE);
   const zone = useCenter().time_zone;
-  const dayWidth = (Math.min(useWindowDimensions().width, MAX_WIDTH) - CHROME_WIDTH) / 7;
+  const { width, height } = useWindowDimensions();
+  const dayWidth = (Math.min(width, MAX_WIDTH) - CHROME_WIDTH) / 7;
   const maxLanes = Math.max(1, Math.floor(dayWidth / LANE_WIDTH));
   const [sheet, setSheet] = useState<{ title: string; ids: string[] } | null>(null);
 
@@ -42,13 +43,21 @@ export function WeekGrid({ monday, sessions }: Props): ReactElement {
     () => layOutWeek(sessions, { monday, zone, maxLanes }),
     [sessions, monday, zone, maxLanes],
   );
+  const context = useMemo(
+    () => ({ t, format, lookOf, now, dayWidth }),
+    [t, format, lookOf, now, dayWidth],
+  );
+  const isSecondPass = useSecondPass(`${monday} ${sessions.length}`);
   const today = daysBetween(monday, localDate(now, zone));
   const nowOffset = today >= 0 && today < 7 ? offsetOf(rows, minuteOfDay(now, zone)) : null;
 
-  function open({ classes }: GridBlock<ScheduledClass>): void {
-    if (classes.length === 1) openClass(classes[0].id);
-    else setSheet({ title: format.day(classes[0].starts_at), ids: classes.map(({ id }) => id) });
-  }
+  const open = useCallback(
+    ({ classes }: GridBlock<ScheduledClass>) => {
+      if (classes.length === 1) openClass(classes[0].id);
+      else setSheet({ title: format.day(classes[0].starts_at), ids: classes.map(({ id }) => id) });
+    },
+    [format],
+  );
 
   function openFromSheet(id: string): void {
     setSheet(null);
@@ -59,20 +68,17 @@ export function WeekGrid({ monday, sessions }: Props): ReactElement {
     <View>
       <GridHours rows={rows} />
       <View className="absolute inset-y-0 right-0" style={{ left: AXIS_WIDTH }}>
-        {blocks.map((block) => (
-          <GridBlockView
-            key={block.classes[0].id}
-            block={block}
-            face={blockFace(block, {
-              t,
-              format,
-              lookOf,
-              now,
-              roomy: dayWidth / block.lanes >= ROOMY_WIDTH,
-            })}
-            onPress={() => open(block)}
-          />
-        ))}
+        {blocks
+          .filter(({ top }) => isSecondPass || top < height - HEADER_HEIGHT)
+          .map((block) => (
+            // Keyed by place: most weeks have the same timetable, so their blocks are only rewritten.
+            <GridBlockView
+              key={`${block.day} ${block.top} ${block.lane}`}
+              block={block}
+              context={context}
+              onPress={open}
+            />
+          ))}
         {nowOffset !== null && (
           <View
             role="img"

@@ -46,7 +46,13 @@ export function Avatar({ name, url, size = 40 }: Props): ReactElement {
       )}
       {url ? (
         // Members' faces are never written to the phone's disk.
-        <Image source={mediaUrl(url)} cachePolicy="memory" alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          key={url}
+          source={mediaUrl(url)}
+          cachePolicy="memory"
+          alt=""
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );

@@ -20,7 +20,7 @@ export function Chip({ label, selected, onPress, dot }: Props): ReactElement {
       role="radio"
       aria-checked={selected}
       onPress={onPress}
-      className={`min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-2xl border px-3.5 ${box}`}
+      className={`min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-2xl border px-3 ${box}`}
     >
       {dot !== undefined && (
         <View

@@ -34,17 +34,19 @@ export function DetailHeader({ title, subtitle, trailing, onBack }: Props): Reac
           label={t('common.back')}
           onPress={onBack ?? (() => navigation.goBack())}
         />
-        <View className="flex-1 pr-1">
-          <Text variant="title" color="white" role="heading" numberOfLines={2}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="small" color="white">
-              {subtitle}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <View className="max-w-full grow basis-32">
+            <Text variant="title" color="white" role="heading" numberOfLines={2}>
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="small" color="white">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {trailing}
         </View>
-        {trailing}
       </View>
     </View>
   );

@@ -21,7 +21,9 @@ export function ListHeader({ icon, title, subtitle, trailing, children }: Props)
     <Card>
       <View className="flex-row flex-wrap items-center justify-end gap-2">
         <View className="max-w-full grow flex-row items-center gap-2.5">
-          <IconTile icon={icon} />
+          <View className="hidden min-[360px]:flex">
+            <IconTile icon={icon} />
+          </View>
           <Text variant="title" role="heading" className="shrink">
             {title}
           </Text>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { colors, type ColorName } from '@constants/theme';
 
@@ -15,6 +15,10 @@ const VARIANTS = {
   small: { size: 'text-sm', weight: 'regular', color: 'muted' },
   caption: { size: 'text-xs', weight: 'regular', color: 'muted' },
 } as const;
+
+const INKS = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
@@ -34,7 +38,7 @@ export function Text({
   return (
     <NativeText
       className={`font-sans ${VARIANTS[variant].size} ${WEIGHTS[weight]} ${className}`}
-      style={[{ color: colors[color] }, style]}
+      style={[INKS[color], style]}
       {...rest}
     />
   );
