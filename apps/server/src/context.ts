@@ -11,7 +11,7 @@ import type { Outbox } from './modules/mail/outbox';
 export type Mode = Center['mode'];
 
 /** What every service works with. */
-export interface Context extends Omit<Store, 'close' | 'listen'> {
+export interface Context extends Pick<Store, 'db' | 'doorDb' | 'transaction'> {
   center: Center;
   /** Where members reach this server, without a trailing slash. */
   publicUrl: string;

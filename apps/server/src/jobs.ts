@@ -1,4 +1,3 @@
-import { MINUTE } from '@center/core';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Context } from './context';
@@ -13,14 +12,19 @@ export async function runDueWork(ctx: Context): Promise<void> {
   for (const job of JOBS) await job(ctx);
 }
 
-/** Runs the jobs now and every minute, until the returned function is called. */
-export function keepRunningDueWork(ctx: Context, log: FastifyBaseLogger): () => Promise<void> {
+/** Runs `task` now and at every interval, until the returned function is called. */
+export function keepRunning(
+  name: string,
+  task: () => Promise<void>,
+  intervalMs: number,
+  log: FastifyBaseLogger,
+): () => Promise<void> {
   const run = (): Promise<void> =>
-    runDueWork(ctx).catch((error: Error) => {
-      log.error({ stack: rootCause(error).stack }, 'due work failed, and runs again in a minute');
+    task().catch((error: Error) => {
+      log.error({ stack: rootCause(error).stack }, `${name} failed, and will run again`);
     });
   let running = run();
-  const timer = setInterval(() => (running = running.then(run)), MINUTE);
+  const timer = setInterval(() => (running = running.then(run)), intervalMs);
   return () => {
     clearInterval(timer);
     return running;

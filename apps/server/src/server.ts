@@ -1,3 +1,4 @@
+import { MINUTE } from '@center/core';
 import type { Center } from '@center/core/contracts';
 import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
@@ -9,10 +10,11 @@ import type { Store } from './db/store';
 import { createClock } from './gateways/clock';
 import type { Mailer } from './gateways/mail';
 import type { ReceiptChecker } from './gateways/receipts/receipts';
-import { keepRunningDueWork } from './jobs';
+import { keepRunning, runDueWork } from './jobs';
 import { createSecrets } from './modules/auth/secrets';
 import { createLiveHub } from './modules/live/hub';
-import { createOutbox } from './modules/mail/outbox';
+import { createOutbox, openMailQueue } from './modules/mail/queue';
+import { keepSendingMail } from './modules/mail/worker';
 
 export interface ServerOptions extends AppOptions {
   store: Store;
@@ -33,6 +35,7 @@ export interface Server {
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { store, center } = options;
   await seedBasics(store, center.mode);
+  const mailQueue = await openMailQueue(store);
   const ctx: Context = {
     db: store.db,
     doorDb: store.doorDb,
@@ -42,14 +45,15 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     clock: createClock(),
     secrets: createSecrets(options.appSecret),
     live: await createLiveHub(store),
-    outbox: createOutbox(),
+    outbox: createOutbox(mailQueue),
     checkReceipt: options.checkReceipt,
     placesQueue: pLimit(1),
   };
   const app = await buildApp(ctx, options);
-  const stopJobs = keepRunningDueWork(ctx, app.log);
+  const stopJobs = keepRunning('due work', () => runDueWork(ctx), MINUTE, app.log);
+  const stopMail = keepSendingMail(mailQueue, ctx, options.sendMail, app.log);
   app.addHook('onClose', async () => {
-    await stopJobs();
+    await Promise.all([stopJobs(), stopMail()]);
     await ctx.live.close();
     await store.close();
   });

@@ -37,6 +37,7 @@ export async function openEmbedded(directory?: string): Promise<Store> {
     db,
     doorDb: db,
     transaction: (work) => db.transaction(work),
+    runScript: async (script) => (await engine.exec(script)).at(-1) ?? { rows: [] },
     async listen(channel, { onMessage }) {
       await engine.listen(channel, onMessage);
     },

@@ -4,6 +4,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
+import { rootCause } from './failures';
 import { type ChannelListener, LOCKS, migrationsFolder, type Store } from './store';
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -38,10 +39,14 @@ function newClient(connectionString: string): pg.Client {
 /** Of two processes that start together, the second waits and then finds nothing to do. */
 async function migrateAlone(url: string): Promise<void> {
   const client = newClient(url);
-  await client.connect();
+  await client.connect().catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(`Cannot connect to PostgreSQL: ${cause.message || cause.code}`, { cause });
+  });
   try {
     await client.query('select pg_advisory_lock($1)', [LOCKS.migration]);
-    await migrate(drizzle(client), { migrationsFolder });
+    await migrate(drizzle(client), { migrationsFolder }).catch((cause: Error) => {
+      throw new Error(`Cannot migrate the database: ${rootCause(cause).message}`, { cause });
+    });
   } finally {
     await client.end();
   }
@@ -85,6 +90,7 @@ export async function openPostgres(url: string): Promise<Store> {
         client.release(client.getTransactionStatus() !== 'I');
       }
     },
+    runScript: (script) => pool.query(script),
     listen: (channel, listener) => keepListening(url, channel, listener, closing.signal),
     async close() {
       closing.abort();

@@ -24,3 +24,10 @@ export function createSmtpMailer(url: string, from: string): Mailer {
 export const printMail: Mailer = async ({ to, subject, text }) => {
   console.log(`\nMail to ${to}: ${subject}\n${text.replace(/^(?=.)/gm, '  ')}\n`);
 };
+
+/** The mail server says that this address will never take it, so trying again is pointless. */
+export function isRecipientRefused(
+  error: Error & { command?: string; responseCode?: number },
+): boolean {
+  return error.command === 'RCPT TO' && (error.responseCode ?? 0) >= 500;
+}

@@ -11,7 +11,3 @@ export interface Outbox {
   /** The orders are queued if, and only if, `tx` commits. */
   enqueue: (tx: Db, orders: MailOrder[]) => Promise<void>;
 }
-
-export function createOutbox(): Outbox {
-  return { enqueue: async () => undefined };
-}
