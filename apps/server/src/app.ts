@@ -8,7 +8,9 @@ import { requireSignIn } from './plugins/auth';
 import { sendError } from './plugins/errors';
 import { speakJson } from './plugins/json';
 import { serveApiDocs } from './plugins/openapi';
+import { limitRates } from './plugins/rateLimits';
 import { createRoute } from './plugins/route';
+import { setSecurityHeaders } from './plugins/securityHeaders';
 import { serveWebApp } from './plugins/webApp';
 import { Refusal } from './refusal';
 
@@ -26,6 +28,8 @@ export async function buildApp(ctx: Context, options: AppOptions): Promise<Fasti
   const app = Fastify({
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: sendError,
+    // A request that arrives on an open connection during a shutdown is still answered.
+    return503OnClosing: false,
     ...options.fastify,
   });
   app.setErrorHandler(sendError);
@@ -33,6 +37,12 @@ export async function buildApp(ctx: Context, options: AppOptions): Promise<Fasti
     throw new Refusal('not_found');
   });
   speakJson(app);
+  setSecurityHeaders(app, ctx.center.mode);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header(TIME_HEADER, ctx.clock.now()).header('cache-control', 'no-store');
+    done();
+  });
+  if (ctx.center.mode === 'production') await limitRates(app);
 
   // In development the app is served by Metro, from another origin.
   if (ctx.center.mode === 'demo') {
@@ -45,10 +55,6 @@ export async function buildApp(ctx: Context, options: AppOptions): Promise<Fasti
   if (options.webFolder) await serveWebApp(app, options.webFolder);
 
   await app.register(async (api) => {
-    api.addHook('onRequest', (_request, reply, done) => {
-      reply.header(TIME_HEADER, ctx.clock.now()).header('cache-control', 'no-store');
-      done();
-    });
     requireSignIn(api, ctx);
     const route = createRoute(api);
     for (const routes of FEATURES) routes(route, ctx, api);

@@ -108,6 +108,7 @@ const PRODUCTION = {
   )
     .optional()
     .describe("the path of a readable file with a service account's JSON key"),
+  PLAY_API_URL: z.url().default('https://androidpublisher.googleapis.com').describe('an address'),
   STORE_TEST_PURCHASES: z.stringbool().default(false).describe('true or false'),
 };
 
@@ -144,8 +145,9 @@ export const readSettings = (env: Environment): Settings => read(PRODUCTION, env
 
 export const readDatabaseUrl = (env: Environment): string => read(DATABASE, env).DATABASE_URL;
 
-export function readCenter(env: Environment): Place {
-  const settings = read(CENTER, env);
+export const readCenter = (env: Environment): Place => placeOf(read(CENTER, env));
+
+export function placeOf(settings: z.output<z.ZodObject<typeof CENTER>>): Place {
   return {
     name: settings.CENTER_NAME,
     time_zone: settings.CENTER_TIME_ZONE,

@@ -239,6 +239,12 @@ CREATE TABLE "purchases" (
 	CONSTRAINT "purchases_provider_ref_method_unique" UNIQUE("provider_ref","method")
 );
 --> statement-breakpoint
+CREATE TABLE "store_refunds" (
+	"method" "payment_method" NOT NULL,
+	"provider_ref" text NOT NULL,
+	CONSTRAINT "store_refunds_provider_ref_method_pk" PRIMARY KEY("provider_ref","method")
+);
+--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_class_fk" FOREIGN KEY ("class_starts_at","session_id") REFERENCES "public"."class_sessions"("starts_at","id") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint

@@ -11,6 +11,7 @@ import {
   integer,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
@@ -63,6 +64,13 @@ export const purchases = pgTable(
     created_at: instant().notNull(),
   },
   (t) => [unique().on(t.provider_ref, t.method), index().on(t.profile_id, t.seq)],
+);
+
+/** Refunds that a store has reported. One can arrive before the receipt that it cancels. */
+export const storeRefunds = pgTable(
+  'store_refunds',
+  { method: paymentMethodEnum().notNull(), provider_ref: text().notNull() },
+  (t) => [primaryKey({ columns: [t.provider_ref, t.method] })],
 );
 
 export const entitlements = pgTable(

@@ -35,7 +35,7 @@ const paymentOf = (token: string): Payment => ({
   reference: createHash('sha256').update(token).digest('hex'),
 });
 
-export function createPlay(settings: PlaySettings, onFault: (error: unknown) => void): Play {
+export function createPlay(settings: PlaySettings, onFault: (error: Error) => void): Play {
   const ask: ReceiptChecker = async ({ receipt, profileId, product }) => {
     if (!product.play_store_id) return invalid('Google Play does not sell this product.');
     const path = ['products', product.play_store_id, 'tokens', receipt].map(encodeURIComponent);
@@ -67,7 +67,7 @@ export function createPlay(settings: PlaySettings, onFault: (error: unknown) => 
 
   return {
     check: (claim) =>
-      ask(claim).catch((error: unknown) => {
+      ask(claim).catch((error: Error) => {
         onFault(error);
         return { status: 'unavailable' };
       }),

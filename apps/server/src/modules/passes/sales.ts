@@ -12,7 +12,7 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { found } from '../../db/queries';
-import { products, purchases } from '../../db/schema';
+import { products, purchases, storeRefunds } from '../../db/schema';
 import type { Db } from '../../db/store';
 import { Refusal } from '../../refusal';
 import { type PlacesUnit, transactPlaces } from '../bookings/places';
@@ -69,6 +69,12 @@ function dayOfPass({ now, zone }: PlacesUnit, asked: LocalDate | undefined): Loc
   return asked;
 }
 
+/** An App Store receipt stays well signed after its refund, so a buyer could hold it back. */
+async function wasRefunded(db: Db, { method, provider_ref }: Payment): Promise<boolean> {
+  const same = and(eq(storeRefunds.provider_ref, provider_ref), eq(storeRefunds.method, method));
+  return (await db.$count(storeRefunds, same)) > 0;
+}
+
 export async function confirmReceipt(
   ctx: Context,
   profileId: string,
@@ -86,7 +92,8 @@ export async function confirmReceipt(
     provider_ref: verdict.reference,
     status: verdict.status,
   };
-  return transactPlaces(ctx, (unit) => {
+  return transactPlaces(ctx, async (unit) => {
+    if (await wasRefunded(unit.tx, payment)) payment.status = 'failed';
     const firstDay = product.kind === 'day_pass' ? dayOfPass(unit, valid_on) : undefined;
     return recordPayment(unit, payment, { profileId, product, firstDay });
   });
