@@ -4,9 +4,10 @@ import type { Context } from './context';
 import { rootCause } from './db/failures';
 import { forgetExpiredCodes } from './modules/auth/codes';
 import { settleClasses } from './modules/bookings/settle';
+import { sweepUnclaimedPhotos } from './modules/media/ownership';
 
 /** Each looks at what is due by the clock, so it is safe to run late, twice or in two processes. */
-const JOBS = [settleClasses, forgetExpiredCodes];
+const JOBS = [settleClasses, forgetExpiredCodes, sweepUnclaimedPhotos];
 
 export async function runDueWork(ctx: Context): Promise<void> {
   for (const job of JOBS) await job(ctx);

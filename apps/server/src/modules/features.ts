@@ -1,10 +1,14 @@
 import type { Routes } from '../plugins/route';
 import { authRoutes } from './auth/routes';
 import { bookingRoutes } from './bookings/routes';
+import { calendarRoutes } from './calendar/routes';
 import { catalogRoutes } from './catalog/routes';
 import { centerRoutes } from './center/routes';
+import { communityRoutes } from './community/routes';
 import { doorRoutes } from './door/routes';
 import { liveRoutes } from './live/routes';
+import { mediaRoutes } from './media/routes';
+import { memberRoutes } from './members/routes';
 import { notificationRoutes } from './notifications/routes';
 import { passRoutes } from './passes/routes';
 import { profileRoutes } from './profile/routes';
@@ -14,11 +18,15 @@ import { timetableRoutes } from './timetable/routes';
 export const FEATURES: Routes[] = [
   authRoutes,
   bookingRoutes,
+  calendarRoutes,
   catalogRoutes,
   centerRoutes,
-  notificationRoutes,
+  communityRoutes,
   doorRoutes,
   liveRoutes,
+  mediaRoutes,
+  memberRoutes,
+  notificationRoutes,
   passRoutes,
   profileRoutes,
   scheduleRoutes,

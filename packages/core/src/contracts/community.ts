@@ -5,6 +5,7 @@ import type { EndpointTable } from './endpoint';
 import {
   faceSchema,
   id,
+  idInput,
   idParams,
   instant,
   pageOf,
@@ -39,8 +40,12 @@ const flaggedPostSchema = postSchema.extend({
 });
 export type FlaggedPost = z.infer<typeof flaggedPostSchema>;
 
+/** Sending the same id again returns what the first request made, so a retry posts nothing twice. */
+const request_id = idInput.optional();
+
 const newPostInput = z
   .object({
+    request_id,
     text: textOrEmpty(MAX_POST_LENGTH).default(''),
     photo_urls: z.array(text(200)).max(MAX_POST_PHOTOS, problem('too_many_photos')).default([]),
   })
@@ -53,7 +58,8 @@ const onPost = { params: idParams, response: postSchema };
 
 export const communityEndpoints = {
   'POST /media': {
-    summary: 'Upload a photo as the multipart field `file`',
+    summary:
+      'Upload a JPEG, PNG or WebP as the multipart field `file`; `url` + `/small` is its small version',
     response: z.object({ url: z.string() }),
   },
   'GET /posts': {
@@ -75,7 +81,7 @@ export const communityEndpoints = {
   'POST /posts/:id/comments': {
     summary: 'Comment on a post',
     params: idParams,
-    body: z.object({ text: text(MAX_COMMENT_LENGTH) }),
+    body: z.object({ request_id, text: text(MAX_COMMENT_LENGTH) }),
     response: commentSchema,
   },
   'DELETE /comments/:id': { summary: 'Delete my comment, or as staff any', params: idParams },
@@ -85,10 +91,10 @@ export const communityEndpoints = {
     body: z.object({ reason: text(300) }),
   },
   'GET /staff/posts': {
-    summary: 'Reported and hidden posts, newest first',
-    query: pageQuery,
+    summary: 'Posts whose reports await a decision, or hidden posts, newest first',
+    query: pageQuery.extend({ state: z.enum(['reported', 'hidden']).default('reported') }),
     response: pageOf(flaggedPostSchema),
   },
-  'POST /staff/posts/:id/hide': { summary: 'Hide a post', ...onPost },
+  'POST /staff/posts/:id/hide': { summary: 'Hide a post and clear its reports', ...onPost },
   'POST /staff/posts/:id/restore': { summary: 'Show a post and clear its reports', ...onPost },
 } satisfies EndpointTable;

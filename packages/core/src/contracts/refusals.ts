@@ -23,6 +23,7 @@ export const REFUSALS = {
   email_taken: [409, 'Another account has that e-mail address.'],
   last_staff: [409, 'The center needs at least one staff member.'],
   already_exists: [409, 'That name or id is already in use.'],
+  album_full: [409, 'One member can keep up to 500 photos.'],
   too_large: [413, 'The request is too large.'],
   invalid_request: [422, 'The request is not valid.'],
   time_does_not_exist: [422, 'That time does not exist: the clocks go forward that night.'],

@@ -29,6 +29,7 @@ export const errors: Translation<typeof source> = {
     email_taken: 'Ja hi ha un altre compte amb aquest correu.',
     last_staff: 'El centre necessita com a mínim una persona a l’equip.',
     already_exists: 'Aquest nom ja es fa servir.',
+    album_full: 'Has arribat al límit de 500 fotos. Elimina una publicació antiga per fer lloc.',
     too_large: 'És massa gran per enviar-ho.',
     invalid_request: 'Hi ha dades que no són vàlides. Revisa-les i torna-ho a provar.',
     time_does_not_exist: 'Aquesta hora no existeix: aquella nit s’avança el rellotge.',

@@ -26,6 +26,7 @@ export const errors = {
     email_taken: 'Another account has that e-mail address.',
     last_staff: 'The center needs at least one staff member.',
     already_exists: 'That name is already in use.',
+    album_full: 'You have reached the limit of 500 photos. Delete an old post to make room.',
     too_large: 'That is too large to send.',
     invalid_request: 'Some of the details are not valid. Check them and try again.',
     time_does_not_exist: 'That time doesn’t exist: the clocks go forward that night.',

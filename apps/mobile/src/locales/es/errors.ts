@@ -29,6 +29,8 @@ export const errors: Translation<typeof source> = {
     email_taken: 'Ya hay otra cuenta con ese correo.',
     last_staff: 'El centro necesita al menos una persona en el equipo.',
     already_exists: 'Ese nombre ya está en uso.',
+    album_full:
+      'Has llegado al límite de 500 fotos. Elimina una publicación antigua para hacer sitio.',
     too_large: 'Es demasiado grande para enviarlo.',
     invalid_request: 'Hay datos que no son válidos. Revísalos y vuelve a intentarlo.',
     time_does_not_exist: 'Esa hora no existe: esa noche se adelanta el reloj.',

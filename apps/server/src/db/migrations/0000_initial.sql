@@ -132,7 +132,8 @@ CREATE TABLE "photos" (
 	"profile_id" uuid NOT NULL,
 	"full" "bytea" NOT NULL,
 	"small" "bytea" NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "posts" (
@@ -280,7 +281,9 @@ CREATE INDEX "comments_post_id_seq_index" ON "comments" USING btree ("post_id","
 CREATE INDEX "comments_profile_id_index" ON "comments" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "likes_profile_id_index" ON "likes" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "photos_profile_id_index" ON "photos" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "photos_expires_at_index" ON "photos" USING btree ("expires_at") WHERE "photos"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "posts_seq_index" ON "posts" USING btree ("seq");--> statement-breakpoint
+CREATE INDEX "posts_hidden" ON "posts" USING btree ("seq") WHERE "posts"."hidden";--> statement-breakpoint
 CREATE INDEX "posts_profile_id_index" ON "posts" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "reports_profile_id_index" ON "reports" USING btree ("profile_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "access_events_one_grant_per_code" ON "access_events" USING btree ("profile_id","code_window","door_id") WHERE "access_events"."result" = 'granted';--> statement-breakpoint

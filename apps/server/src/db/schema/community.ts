@@ -22,8 +22,15 @@ export const photos = pgTable(
     full: bytes().notNull(),
     small: bytes().notNull(),
     created_at: instant().notNull(),
+    /** Set until a post or an avatar takes the photo. */
+    expires_at: instant(),
   },
-  (t) => [index().on(t.profile_id)],
+  (t) => [
+    index().on(t.profile_id),
+    index()
+      .on(t.expires_at)
+      .where(sql`${t.expires_at} is not null`),
+  ],
 );
 
 export const posts = pgTable(
@@ -40,6 +47,9 @@ export const posts = pgTable(
   (t) => [
     check('posts_size', sql`char_length(${t.text}) <= 1000 and cardinality(${t.photo_urls}) <= 4`),
     index().on(t.seq),
+    index('posts_hidden')
+      .on(t.seq)
+      .where(sql`${t.hidden}`),
     index().on(t.profile_id),
   ],
 );

@@ -66,6 +66,11 @@ export async function deleteComment(
   id: string,
 ): Promise<void> {
   const mayDelete = caller.role === 'staff' ? undefined : eq(comments.profile_id, caller.id);
-  found(await tx.delete(comments).where(and(eq(comments.id, id), mayDelete)).returning());
+  found(
+    await tx
+      .delete(comments)
+      .where(and(eq(comments.id, id), mayDelete))
+      .returning(),
+  );
   signal('everyone', 'posts');
 }

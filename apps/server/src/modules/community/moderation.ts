@@ -67,7 +67,11 @@ export async function listFlagged(
   const page = await listPosts(db, caller, which, query);
   const ids = page.items.map(({ id }) => id);
   const received = groupBy(
-    await db.select().from(reports).where(isAnyOf(reports.post_id, ids)).orderBy(reports.created_at),
+    await db
+      .select()
+      .from(reports)
+      .where(isAnyOf(reports.post_id, ids))
+      .orderBy(reports.created_at),
     (report) => report.post_id,
   );
   const items = page.items.map((post) => ({ ...post, reports: received.get(post.id) ?? [] }));

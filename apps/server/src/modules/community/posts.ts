@@ -34,7 +34,11 @@ export async function publishPost(
   return post;
 }
 
-export async function deleteOwnPost({ tx, signal }: Unit, caller: Caller, id: string): Promise<void> {
+export async function deleteOwnPost(
+  { tx, signal }: Unit,
+  caller: Caller,
+  id: string,
+): Promise<void> {
   await lockPhotosOf(tx, caller.id);
   const { photo_urls } = found(
     await tx

@@ -26,7 +26,10 @@ function idsOf(urls: readonly string[]): string[] {
 }
 
 /** Changes to one member's photos take turns, so none is dropped as a post claims it. */
-export async function lockPhotosOf(tx: Db, profileId: string): Promise<{ avatar_url: string | null }> {
+export async function lockPhotosOf(
+  tx: Db,
+  profileId: string,
+): Promise<{ avatar_url: string | null }> {
   return found(
     await tx
       .select({ avatar_url: profiles.avatar_url })

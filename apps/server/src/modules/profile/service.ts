@@ -9,7 +9,7 @@ import type { Db } from '../../db/store';
 import { transact, type Unit } from '../../unit';
 import { type PlacesUnit, transactPlaces } from '../bookings/places';
 import { isLive } from '../bookings/queries';
-import { requireOwnPhotos } from '../media/ownership';
+import { replaceAvatar } from '../media/ownership';
 
 export type ProfileRow = typeof profiles.$inferSelect;
 type Changes = ParsedInput<'PATCH /me'>['body'];
@@ -45,7 +45,7 @@ async function saveChanges(
   id: string,
   changes: Changes,
 ): Promise<ProfileRow> {
-  if (changes.avatar_url) await requireOwnPhotos(tx, id, [changes.avatar_url]);
+  if (changes.avatar_url !== undefined) await replaceAvatar(tx, id, changes.avatar_url);
   const search_name = changes.display_name
     ? foldForSearch(changes.display_name)
     : profiles.search_name;
