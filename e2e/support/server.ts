@@ -3,10 +3,7 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
 
-/** The built command line, or with E2E_SOURCE set, the server's source. */
-const CLI = process.env.E2E_SOURCE
-  ? ['--import', 'tsx', 'apps/server/src/cli.ts']
-  : ['dist/cli.js'];
+const COORDINATES = { CENTER_LATITUDE: '41.3874', CENTER_LONGITUDE: '2.1686' };
 
 export interface DemoServer {
   url: string;
@@ -27,7 +24,9 @@ export async function startDemo(dataDir: string): Promise<DemoServer> {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const options = ['--empty', '--port', String(port), '--data-dir', dataDir];
-  const child = spawn(process.execPath, [...CLI, 'demo', ...options]);
+  const child = spawn(process.execPath, ['dist/cli.js', 'demo', ...options], {
+    env: { ...process.env, ...COORDINATES },
+  });
   const exited = once(child, 'exit');
   let output = '';
   child.stdout.on('data', (chunk) => (output += chunk));
