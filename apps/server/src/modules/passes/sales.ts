@@ -27,7 +27,11 @@ async function productById(db: Db, id: string): Promise<Grant['product']> {
 }
 
 /** One payment makes one purchase and at most one entitlement, however often it is reported. */
-async function recordPayment(unit: PlacesUnit, payment: Payment, grant: Grant): Promise<Sale> {
+export async function recordPayment(
+  unit: PlacesUnit,
+  payment: Payment,
+  grant: Grant,
+): Promise<Sale> {
   const { tx, now } = unit;
   const { profileId, product } = grant;
   const [known] = await tx
