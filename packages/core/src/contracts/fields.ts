@@ -100,8 +100,11 @@ export const dateInput = typed(parseTypedDate, 'invalid_date').refine(
 );
 
 /** An instant, or without an offset a wall time at the center. */
-export const dateTimeInput = z.iso
-  .datetime({ offset: true, local: true })
+export const dateTimeInput = z
+  .union([
+    z.iso.datetime({ offset: true, local: true }),
+    z.iso.datetime({ offset: true, precision: -1 }),
+  ])
   .refine(isInRange, problem('invalid_date'));
 
 export const pageQuery = z.object({
