@@ -44,6 +44,19 @@ export type ColorName = keyof typeof colors;
 /** Each tone has a fill that carries white text, a soft ground, and an ink that reads on it. */
 export type Tone = 'brand' | 'success' | 'warning' | 'danger' | 'info' | 'accent' | 'neutral';
 
+/** What staff can choose from for a discipline. */
+export const disciplineColors = [
+  { name: 'blue', color: '#2563EB' },
+  { name: 'red', color: '#DC2626' },
+  { name: 'amber', color: '#B45309' },
+  { name: 'purple', color: '#9333EA' },
+  { name: 'teal', color: '#0F766E' },
+  { name: 'pink', color: '#BE185D' },
+  { name: 'green', color: '#4D7C0F' },
+  { name: 'navy', color: '#1E3A8A' },
+  { name: 'black', color: '#1F2937' },
+] as const;
+
 export const shadows = {
   card: { boxShadow: `0 3px 10px ${colors['brand-glow']}1F` },
   raised: { boxShadow: `0 4px 12px ${colors['brand-glow']}59` },

@@ -6,22 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@components/ui/Avatar';
-import { Pill } from '@components/ui/Pill';
 import { Text } from '@components/ui/Text';
-import { colors, type Tone } from '@constants/theme';
+import { colors } from '@constants/theme';
 import { useFormat } from '@hooks/useFormat';
 import { useMe } from '@hooks/useMe';
 
-type Status = AccessStatus<Entitlement>;
+import { AccessPill } from './AccessPill';
 
-const TONES: Record<Status['state'], Tone> = {
-  active: 'success',
-  ending_soon: 'warning',
-  day_pass: 'info',
-  starts_later: 'accent',
-  expired: 'danger',
-  none: 'neutral',
-};
+type Status = AccessStatus<Entitlement>;
 
 function PlanLine({ status }: { status: Exclude<Status, { state: 'none' }> }): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +29,6 @@ function PlanLine({ status }: { status: Exclude<Status, { state: 'none' }> }): R
 }
 
 export function PassHeader({ status }: { status: Status | null }): ReactElement {
-  const { t } = useTranslation();
   const { display_name, avatar_url } = useMe();
   return (
     <View className="bg-brand flex-row items-center gap-3 p-4">
@@ -55,13 +46,7 @@ export function PassHeader({ status }: { status: Status | null }): ReactElement 
           <Text role="heading" variant="heading" color="white" numberOfLines={1} className="shrink">
             {display_name}
           </Text>
-          {status && (
-            <Pill
-              testID="access-status"
-              tone={TONES[status.state]}
-              label={t(`access.status.${status.state}`)}
-            />
-          )}
+          {status && <AccessPill state={status.state} />}
         </View>
         {status && status.state !== 'none' && <PlanLine status={status} />}
       </View>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar } from '@components/booking/ActionBar';
 import { AttendeeCard } from '@components/booking/AttendeeCard';
 import { ClassFacts } from '@components/booking/ClassFacts';
+import { ClassStaffCard } from '@components/staff/ClassStaffCard';
 import { DetailHeader } from '@components/ui/DetailHeader';
 import { Pill } from '@components/ui/Pill';
 import { QueryView } from '@components/ui/QueryView';
@@ -43,6 +44,7 @@ export function ClassDetailScreen({ route }: ScreenProps<{ id: string }>): React
       onRefresh={detail.refetch}
     >
       <ClassFacts session={session} />
+      <ClassStaffCard session={session} />
       {session.status === 'scheduled' && <AttendeeCard session={session} detail={detail} />}
     </Screen>
   );

@@ -1,0 +1,50 @@
+import type { Purchase } from '@center/core/contracts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmWrite } from '@components/staff/ConfirmWrite';
+import { Banner } from '@components/ui/Banner';
+import { useFormat } from '@hooks/useFormat';
+import { useRefund } from '@hooks/useMembers';
+
+const WHO_PAYS_BACK = {
+  cash: 'desk',
+  card: 'desk',
+  transfer: 'desk',
+  app_store: 'store',
+  play_store: 'store',
+  free: 'nobody',
+  local: 'nobody',
+} as const;
+
+interface Props {
+  purchase: Purchase;
+  onClose: () => void;
+}
+
+export function RefundDialog({ purchase, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const refund = useRefund(purchase.id);
+
+  return (
+    <ConfirmWrite
+      destructive
+      title={t('desk.refund.title', { product: format.name(purchase.product) })}
+      message={t('desk.refund.effect')}
+      confirmLabel={t('desk.refund.action')}
+      done={t('desk.refund.done')}
+      write={refund}
+      input={undefined}
+      onClose={onClose}
+    >
+      <Banner
+        icon="cash"
+        message={t(`desk.refund.money.${WHO_PAYS_BACK[purchase.method]}`, {
+          price: format.price(purchase.amount_cents),
+          method: t(`shop.method.${purchase.method}`),
+        })}
+      />
+    </ConfirmWrite>
+  );
+}

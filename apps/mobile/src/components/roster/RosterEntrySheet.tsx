@@ -1,0 +1,69 @@
+import type { RosterEntry } from '@center/core/contracts';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmWrite } from '@components/staff/ConfirmWrite';
+import { Button } from '@components/ui/Button';
+import { ListRow } from '@components/ui/ListRow';
+import { Sheet } from '@components/ui/Sheet';
+import { useRemoveFromClass } from '@hooks/useTimetable';
+import { navigate } from '@routes/navigation';
+import { nameOf } from '@utils/members';
+
+interface Props {
+  entry: RosterEntry;
+  onClose: () => void;
+}
+
+export function RosterEntrySheet({ entry, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const remove = useRemoveFromClass(entry.id);
+  const [isRemoving, setRemoving] = useState(false);
+  const name = nameOf(entry.member);
+
+  function openFile(): void {
+    onClose();
+    navigate('MemberFile', { id: entry.profile_id });
+  }
+
+  return (
+    <Sheet
+      visible
+      title={name}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="danger"
+          label={t('staff.roster.remove')}
+          onPress={() => setRemoving(true)}
+        />
+      }
+    >
+      <ListRow
+        icon="medkit"
+        tone="danger"
+        caption={t('desk.file.emergencyContact')}
+        title={entry.member.emergency_contact ?? t('staff.roster.noContact')}
+      />
+      <ListRow
+        icon="person"
+        tone="info"
+        title={t('staff.roster.openFile')}
+        subtitle={entry.member.email}
+        onPress={openFile}
+      />
+      {isRemoving && (
+        <ConfirmWrite
+          destructive
+          title={t('staff.roster.removeTitle', { name })}
+          message={t('staff.roster.removeHint')}
+          confirmLabel={t('staff.roster.remove')}
+          done={t('staff.roster.removed', { name })}
+          write={remove}
+          input={undefined}
+          onClose={onClose}
+        />
+      )}
+    </Sheet>
+  );
+}

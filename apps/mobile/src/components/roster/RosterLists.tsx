@@ -1,0 +1,67 @@
+import { ENTRY_BEFORE_START_MS, hasStarted, MINUTE } from '@center/core';
+import type { Roster, RosterEntry } from '@center/core/contracts';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@components/ui/Button';
+import { Card } from '@components/ui/Card';
+import { Pill } from '@components/ui/Pill';
+import { SectionTitle } from '@components/ui/SectionTitle';
+import { Text } from '@components/ui/Text';
+import { useNow } from '@hooks/useNow';
+
+import { AddMemberSheet } from './AddMemberSheet';
+import { RosterEntrySheet } from './RosterEntrySheet';
+import { RosterRow } from './RosterRow';
+
+export function RosterLists({ roster }: { roster: Roster }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow(MINUTE);
+  const [opened, setOpened] = useState<RosterEntry>();
+  const [isAdding, setAdding] = useState(false);
+  const { session, attendees, waitlist } = roster;
+  const takesAttendance = hasStarted(session, now + ENTRY_BEFORE_START_MS);
+  const here = attendees.filter(({ status }) => status === 'attended').length;
+  const taken = attendees.length;
+
+  const rowOf = (entry: RosterEntry): ReactElement => (
+    <RosterRow
+      key={entry.id}
+      entry={entry}
+      takesAttendance={takesAttendance && entry.status !== 'waitlisted'}
+      onPress={() => setOpened(entry)}
+    />
+  );
+  const note = takesAttendance
+    ? t('staff.roster.here', { here, taken })
+    : t('errors.request.too_early');
+
+  return (
+    <>
+      <Card testID="roster">
+        <SectionTitle
+          title={t('staff.roster.title')}
+          trailing={<Pill label={t('staff.taken', { taken, capacity: session.capacity })} />}
+        />
+        <Text variant="small" aria-live="polite" className="-mt-2">
+          {taken > 0 ? note : t('booking.attendees.none')}
+        </Text>
+        {attendees.map(rowOf)}
+        <Button
+          variant="secondary"
+          icon="person-add"
+          label={t('staff.roster.add')}
+          onPress={() => setAdding(true)}
+        />
+      </Card>
+      {waitlist.length > 0 && (
+        <Card testID="waitlist">
+          <SectionTitle title={t('staff.roster.waitlist')} />
+          {waitlist.map(rowOf)}
+        </Card>
+      )}
+      {opened && <RosterEntrySheet entry={opened} onClose={() => setOpened(undefined)} />}
+      {isAdding && <AddMemberSheet classId={session.id} onClose={() => setAdding(false)} />}
+    </>
+  );
+}

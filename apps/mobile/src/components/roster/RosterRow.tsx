@@ -1,0 +1,48 @@
+import type { RosterEntry } from '@center/core/contracts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { StandingPill } from '@components/schedule/StandingPill';
+import { Avatar } from '@components/ui/Avatar';
+import { Icon } from '@components/ui/Icon';
+import { Text } from '@components/ui/Text';
+import { Touchable } from '@components/ui/Touchable';
+import { nameOf } from '@utils/members';
+
+import { AttendanceBox } from './AttendanceBox';
+
+interface Props {
+  entry: RosterEntry;
+  takesAttendance: boolean;
+  onPress: () => void;
+}
+
+export function RosterRow({ entry, takesAttendance, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { member, status, waitlist_pos } = entry;
+  const contact = member.emergency_contact;
+
+  return (
+    <View className="flex-row items-center gap-1">
+      <Touchable onPress={onPress} className="flex-1 flex-row items-center gap-3">
+        <Avatar name={member.display_name} url={member.avatar_url} />
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="strong" className="shrink">
+              {nameOf(member)}
+            </Text>
+            {(status === 'no_show' || status === 'waitlisted') && (
+              <StandingPill standing={status} position={waitlist_pos} />
+            )}
+          </View>
+          <Text variant="caption">
+            {contact ? t('staff.roster.contact', { contact }) : t('staff.roster.noContact')}
+          </Text>
+        </View>
+        {!takesAttendance && <Icon name="chevron-forward" color="muted" />}
+      </Touchable>
+      {takesAttendance && <AttendanceBox entry={entry} name={nameOf(member)} />}
+    </View>
+  );
+}

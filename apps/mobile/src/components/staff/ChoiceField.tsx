@@ -1,0 +1,31 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChipGroup } from '@components/ui/ChipGroup';
+
+import { Labelled } from './Labelled';
+
+interface Props<Values extends FieldValues, Output> extends Pick<
+  ComponentProps<typeof ChipGroup>,
+  'label' | 'options'
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A labelled `ChipGroup` bound to react-hook-form. */
+export function ChoiceField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  options,
+}: Props<Values, Output>): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Labelled label={label} error={fieldState.error && t('staff.chooseOne')}>
+      <ChipGroup label={label} options={options} value={field.value} onChange={field.onChange} />
+    </Labelled>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ErrorLine } from '@components/ui/ErrorLine';
+import { Text } from '@components/ui/Text';
+
+interface Props {
+  /** Seen only: the control inside names itself to screen readers. */
+  label: string;
+  error?: string;
+  className?: string;
+  children: ReactNode;
+}
+
+/** Gives a picker or a group of choices the label and the error that a `Field` has. */
+export function Labelled({ label, error, className = '', children }: Props): ReactElement {
+  return (
+    <View className={`gap-1.5 ${className}`}>
+      <Text variant="label" aria-hidden>
+        {label}
+      </Text>
+      {children}
+      {error ? <ErrorLine message={error} /> : null}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@components/ui/Card';
+import { ListRow } from '@components/ui/ListRow';
+import { Pill } from '@components/ui/Pill';
+import { useDeletionQueue } from '@hooks/useMembers';
+import { navigate } from '@routes/navigation';
+
+function WaitingWork({ count = 0 }: { count?: number }): ReactElement | null {
+  return count > 0 ? <Pill tone="danger" label={String(count)} /> : null;
+}
+
+export function ManageCard(): ReactElement {
+  const { t } = useTranslation();
+  const deletions = useDeletionQueue().data;
+
+  return (
+    <Card>
+      <ListRow
+        icon="enter"
+        tone="success"
+        title={t('desk.entries.title')}
+        onPress={() => navigate('Entries')}
+      />
+      <ListRow
+        icon="trash"
+        tone="danger"
+        title={t('desk.deletions.title')}
+        trailing={<WaitingWork count={deletions?.length} />}
+        onPress={() => navigate('Deletions')}
+      />
+      <ListRow
+        icon="pricetags"
+        tone="accent"
+        title={t('desk.catalog.title')}
+        onPress={() => navigate('Catalog')}
+      />
+      <ListRow
+        icon="key"
+        tone="info"
+        title={t('desk.doors.title')}
+        onPress={() => navigate('Doors')}
+      />
+    </Card>
+  );
+}

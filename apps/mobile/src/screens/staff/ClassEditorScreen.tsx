@@ -1,0 +1,40 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ClassForm } from '@components/timetable/ClassForm';
+import { DetailHeader } from '@components/ui/DetailHeader';
+import { useCenter } from '@hooks/useCenter';
+import { useCreateClasses } from '@hooks/useTimetable';
+import type { ScreenProps } from '@routes/defineScreen';
+import { returnTo } from '@routes/navigation';
+import { serverNow } from '@stores/clock.store';
+import { blankClass, requestOf } from '@utils/classForm';
+import { showToast } from '@utils/toast';
+
+export function ClassEditorScreen({
+  route,
+}: ScreenProps<{ day?: string } | undefined>): ReactElement {
+  const { t } = useTranslation();
+  const zone = useCenter().time_zone;
+  const create = useCreateClasses();
+  const [initial] = useState(() => blankClass(route.params?.day, serverNow(), zone));
+  const firstId = create.data?.[0]?.id;
+
+  useEffect(() => {
+    if (firstId) returnTo('Roster', { id: firstId });
+  }, [firstId]);
+
+  return (
+    <ClassForm
+      header={<DetailHeader title={t('staff.editor.newTitle')} />}
+      initial={initial}
+      subject="new"
+      save={create}
+      onSubmit={(draft) =>
+        create.mutate(requestOf(draft), {
+          onSuccess: ({ length }) => showToast(t('staff.editor.created', { count: length })),
+        })
+      }
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { daysBetween } from '@center/core';
+import type { Profile } from '@center/core/contracts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MemberRow } from '@components/members/MemberRow';
+import { Card } from '@components/ui/Card';
+import { DetailHeader } from '@components/ui/DetailHeader';
+import { EmptyState } from '@components/ui/EmptyState';
+import { Pill } from '@components/ui/Pill';
+import { QueryView } from '@components/ui/QueryView';
+import { Screen } from '@components/ui/Screen';
+import { useCenter } from '@hooks/useCenter';
+import { useFormat } from '@hooks/useFormat';
+import { useDeletionQueue } from '@hooks/useMembers';
+import { useToday } from '@hooks/useToday';
+import { navigate } from '@routes/navigation';
+import { deletionDueOn } from '@utils/members';
+
+function DeletionRow({ member }: { member: Profile }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const zone = useCenter().time_zone;
+  const today = useToday();
+  if (!member.deletion_requested_at) return null;
+
+  const due = deletionDueOn(member.deletion_requested_at, zone);
+  const daysLeft = daysBetween(today, due);
+  return (
+    <MemberRow
+      member={member}
+      subtitle={t('desk.deletions.due', { date: format.shortDate(due) })}
+      trailing={
+        <Pill
+          tone={daysLeft > 0 ? 'warning' : 'danger'}
+          label={
+            daysLeft < 0
+              ? t('desk.deletions.overdue')
+              : t('desk.deletions.daysLeft', { count: daysLeft })
+          }
+        />
+      }
+      onPress={() => navigate('MemberFile', { id: member.id })}
+    />
+  );
+}
+
+export function DeletionsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const queue = useDeletionQueue();
+
+  return (
+    <Screen header={<DetailHeader title={t('desk.deletions.title')} />} onRefresh={queue.refetch}>
+      <QueryView query={queue}>
+        {(members) =>
+          members.length === 0 ? (
+            <EmptyState
+              icon="checkmark-done"
+              title={t('desk.deletions.empty')}
+              hint={t('desk.deletions.emptyHint')}
+            />
+          ) : (
+            <Card>
+              {members.map((member) => (
+                <DeletionRow key={member.id} member={member} />
+              ))}
+            </Card>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

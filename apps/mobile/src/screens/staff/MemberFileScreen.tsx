@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountCard } from '@components/members/AccountCard';
+import { ContactCard } from '@components/members/ContactCard';
+import { DeletionNotice } from '@components/members/DeletionNotice';
+import { PurchasesCard } from '@components/members/PurchasesCard';
+import { StandingCard } from '@components/members/StandingCard';
+import { StaffOffline } from '@components/staff/StaffOffline';
+import { DetailHeader } from '@components/ui/DetailHeader';
+import { QueryView } from '@components/ui/QueryView';
+import { Screen } from '@components/ui/Screen';
+import { useMemberFile } from '@hooks/useMembers';
+import type { ScreenProps } from '@routes/defineScreen';
+
+export function MemberFileScreen({ route }: ScreenProps<{ id: string }>): ReactElement {
+  const { t } = useTranslation();
+  const query = useMemberFile(route.params.id);
+
+  return (
+    <Screen
+      key={route.params.id}
+      header={<DetailHeader title={t('desk.file.title')} />}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>
+        {(file) => (
+          <>
+            <StaffOffline />
+            <DeletionNotice profile={file.profile} />
+            <ContactCard profile={file.profile} />
+            <StandingCard file={file} />
+            {file.purchases.length > 0 && <PurchasesCard purchases={file.purchases} />}
+            <AccountCard profile={file.profile} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

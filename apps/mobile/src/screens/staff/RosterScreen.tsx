@@ -1,0 +1,45 @@
+import { classEnd } from '@center/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ClassActions } from '@components/roster/ClassActions';
+import { RosterLists } from '@components/roster/RosterLists';
+import { StaffOffline } from '@components/staff/StaffOffline';
+import { DetailHeader } from '@components/ui/DetailHeader';
+import { QueryView } from '@components/ui/QueryView';
+import { Screen } from '@components/ui/Screen';
+import { useDisciplineLook } from '@hooks/useDisciplines';
+import { useFormat } from '@hooks/useFormat';
+import { useRoster } from '@hooks/useTimetable';
+import type { ScreenProps } from '@routes/defineScreen';
+
+export function RosterScreen({ route }: ScreenProps<{ id: string }>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const lookOf = useDisciplineLook();
+  const query = useRoster(route.params.id);
+  const session = query.data?.session;
+
+  const header = (
+    <DetailHeader
+      title={session ? lookOf(session.discipline_id).name : t('staff.roster.title')}
+      subtitle={
+        session &&
+        `${format.day(session.starts_at)} · ${format.timeRange(session.starts_at, classEnd(session))}`
+      }
+    />
+  );
+  return (
+    <Screen header={header} onRefresh={query.refetch}>
+      <QueryView query={query}>
+        {(roster) => (
+          <>
+            <StaffOffline />
+            <ClassActions roster={roster} />
+            {roster.session.status === 'scheduled' && <RosterLists roster={roster} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
