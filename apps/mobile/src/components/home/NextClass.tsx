@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { BookedClassCard } from '@components/schedule/BookedClassCard';
-import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
+import { IconButton } from '@components/ui/IconButton';
 import { ListRow } from '@components/ui/ListRow';
 import { QueryView } from '@components/ui/QueryView';
 import { SectionTitle } from '@components/ui/SectionTitle';
@@ -37,15 +38,14 @@ export function NextClass(): ReactElement {
       <SectionTitle
         title={t('home.nextClass')}
         trailing={
-          next && (
-            <Button
-              compact
-              variant="ghost"
-              className="-my-2"
+          <View className="-my-2.5">
+            <IconButton
+              icon="list"
+              variant="plain"
               label={t('booking.mine.title')}
               onPress={() => navigate('MyBookings')}
             />
-          )
+          </View>
         }
       />
       <QueryView query={useUpcomingBookings()} skeleton={<SkeletonCards count={1} />}>

@@ -97,6 +97,9 @@ export function ProductList({ products, day, onPaid }: Props): ReactElement {
           </ProductCard>
         );
       })}
+      <Text variant="small" className="px-1 text-center">
+        {t('shop.renewal')}
+      </Text>
       <DemoPaymentSheet products={products} periodOf={periodOf} />
     </>
   );

@@ -33,7 +33,7 @@ export function EmptyState({
       >
         <Icon name={icon} size={32} color={tone} />
       </View>
-      <Text variant="heading" className="text-center">
+      <Text variant="heading" role="heading" aria-level={2} className="text-center">
         {title}
       </Text>
       {hint ? (

@@ -2,8 +2,10 @@ export const shop = {
   title: 'Shop',
   subtitle: 'Day passes and memberships',
   passHint: 'In and out all day',
-  planHint_one: '{{count}} day, no auto-renewal',
-  planHint_other: '{{count}} days, no auto-renewal',
+  planHint_one: '{{count}} day',
+  planHint_other: '{{count}} days',
+  renewal:
+    'Memberships don’t renew themselves. A new one starts the day after your current one ends.',
   validity: 'Valid',
   buy: 'Buy',
   buyNamed: 'Buy: {{product}}',

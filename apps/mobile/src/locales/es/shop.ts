@@ -5,8 +5,10 @@ export const shop: Translation<typeof source> = {
   title: 'Tienda',
   subtitle: 'Pases de día y abonos',
   passHint: 'Entra y sal todo el día',
-  planHint_one: '{{count}} día, sin renovación automática',
-  planHint_other: '{{count}} días, sin renovación automática',
+  planHint_one: '{{count}} día',
+  planHint_other: '{{count}} días',
+  renewal:
+    'Los abonos no se renuevan solos. Uno nuevo empieza al día siguiente de terminar el actual.',
   validity: 'Validez',
   buy: 'Comprar',
   buyNamed: 'Comprar: {{product}}',
