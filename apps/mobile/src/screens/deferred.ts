@@ -2,8 +2,10 @@
 // whatever two chunks share, such as zod, back into the first load.
 export { FirstRunScreen } from './auth/FirstRunScreen';
 export { DoorKioskScreen } from './door/DoorKioskScreen';
+export { ComposeScreen } from './member/ComposeScreen';
 export { EditProfileScreen } from './member/EditProfileScreen';
 export { MyBookingsScreen } from './member/MyBookingsScreen';
+export { PostDetailScreen } from './member/PostDetailScreen';
 export { AnnounceScreen } from './staff/AnnounceScreen';
 export { CatalogScreen } from './staff/CatalogScreen';
 export { ClassEditorScreen } from './staff/ClassEditorScreen';
@@ -14,5 +16,6 @@ export { EditClassScreen } from './staff/EditClassScreen';
 export { EntriesScreen } from './staff/EntriesScreen';
 export { MemberFileScreen } from './staff/MemberFileScreen';
 export { MembersScreen } from './staff/MembersScreen';
+export { PostReviewScreen } from './staff/PostReviewScreen';
 export { RosterScreen } from './staff/RosterScreen';
 export { StaffScreen } from './staff/StaffScreen';

@@ -15,3 +15,7 @@ export class ApiError extends Error {
 export function isUnauthorized(error: unknown): boolean {
   return error instanceof ApiError && error.status === 401;
 }
+
+export function isRefusal(error: unknown, ...codes: RefusalCode[]): boolean {
+  return error instanceof ApiError && codes.some((code) => code === error.code);
+}

@@ -43,10 +43,14 @@ export type FlaggedPost = z.infer<typeof flaggedPostSchema>;
 /** Sending the same id again returns what the first request made, so a retry posts nothing twice. */
 const request_id = idInput.optional();
 
+export const postTextInput = z.object({ text: textOrEmpty(MAX_POST_LENGTH) });
+export const commentInput = z.object({ text: text(MAX_COMMENT_LENGTH) });
+export const reportInput = z.object({ reason: text(300) });
+
 const newPostInput = z
   .object({
     request_id,
-    text: textOrEmpty(MAX_POST_LENGTH).default(''),
+    text: postTextInput.shape.text.default(''),
     photo_urls: z.array(text(200)).max(MAX_POST_PHOTOS, problem('too_many_photos')).default([]),
   })
   .refine((post) => post.text !== '' || post.photo_urls.length > 0, {
@@ -81,14 +85,14 @@ export const communityEndpoints = {
   'POST /posts/:id/comments': {
     summary: 'Comment on a post',
     params: idParams,
-    body: z.object({ request_id, text: text(MAX_COMMENT_LENGTH) }),
+    body: commentInput.extend({ request_id }),
     response: commentSchema,
   },
   'DELETE /comments/:id': { summary: 'Delete my comment, or as staff any', params: idParams },
   'POST /posts/:id/reports': {
     summary: 'Report a post; three reporters hide it',
     params: idParams,
-    body: z.object({ reason: text(300) }),
+    body: reportInput,
   },
   'GET /staff/posts': {
     summary: 'Posts whose reports await a decision, or hidden posts, newest first',

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Avatar } from '@components/ui/Avatar';
+import { AvatarEditor } from '@components/photos/AvatarEditor';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
 import { useMe } from '@hooks/useMe';
 
 export function IdentityCard(): ReactElement {
-  const { display_name, avatar_url, email } = useMe();
+  const { display_name, email } = useMe();
   return (
     <Card className="flex-row items-center">
-      <Avatar name={display_name} url={avatar_url} size={64} />
+      <AvatarEditor />
       <View className="flex-1">
         <Text variant="title" role="heading">
           {display_name}

@@ -48,7 +48,7 @@ export function Avatar({ name, url, size = 40 }: Props): ReactElement {
         // Members' faces are never written to the phone's disk.
         <Image
           key={url}
-          source={mediaUrl(url)}
+          source={mediaUrl(url, 'small')}
           cachePolicy="memory"
           alt=""
           style={StyleSheet.absoluteFill}

@@ -1,0 +1,29 @@
+import { MINUTE } from '@center/core';
+import type { Post } from '@center/core/contracts';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@components/ui/Avatar';
+import { ListRow } from '@components/ui/ListRow';
+import { useFormat } from '@hooks/useFormat';
+import { useNow } from '@hooks/useNow';
+
+interface Props {
+  of: Pick<Post, 'author' | 'created_at'>;
+  trailing?: ReactNode;
+}
+
+/** Who wrote a post or a comment, and when. */
+export function Byline({ of: { author, created_at }, trailing }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow(MINUTE);
+  return (
+    <ListRow
+      leading={<Avatar name={author.display_name} url={author.avatar_url} />}
+      title={author.display_name ?? t('common.member')}
+      subtitle={`${format.relativeDay(created_at, now)} · ${format.time(created_at)}`}
+      trailing={trailing}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { mediaUrl } from '@utils/mediaUrl';
+
+const USUAL_SHAPE = 4 / 3;
+const TALLEST_SHAPE = 1 / 2;
+
+interface PhotoProps {
+  url: string;
+  label: string;
+}
+
+function Thumbnail({ url, label }: PhotoProps): ReactElement {
+  return (
+    <View className="bg-line flex-1">
+      <Image
+        source={mediaUrl(url, 'small')}
+        alt={label}
+        cachePolicy="memory"
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+function WholePhoto({ url, label }: PhotoProps): ReactElement {
+  const [shape, setShape] = useState(USUAL_SHAPE);
+  return (
+    <View className="bg-inset overflow-hidden rounded-2xl" style={{ aspectRatio: shape }}>
+      <Image
+        source={mediaUrl(url, 'full')}
+        alt={label}
+        cachePolicy="memory"
+        contentFit="contain"
+        onLoad={({ source }) => setShape(Math.max(TALLEST_SHAPE, source.width / source.height))}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+interface Props {
+  urls: string[];
+  /** Each photo uncropped, one below the other. */
+  whole?: boolean;
+}
+
+/** The mosaic has one height whatever it holds, so a list does not jump as photos load. */
+export function PostPhotos({ urls, whole }: Props): ReactElement {
+  const { t } = useTranslation();
+  const Photo = whole ? WholePhoto : Thumbnail;
+  const photos = urls.map((url, index) => (
+    <Photo
+      key={index}
+      url={url}
+      label={t('community.photos.label', { number: index + 1, total: urls.length })}
+    />
+  ));
+  if (whole) return <View className="gap-2">{photos}</View>;
+
+  const split = Math.floor(photos.length / 2);
+  const columns = [photos.slice(0, split), photos.slice(split)].filter(({ length }) => length > 0);
+  return (
+    <View
+      className="flex-row gap-1 overflow-hidden rounded-2xl"
+      style={{ aspectRatio: USUAL_SHAPE }}
+    >
+      {columns.map((column, index) => (
+        <View key={index} className="flex-1 gap-1">
+          {column}
+        </View>
+      ))}
+    </View>
+  );
+}
