@@ -28,7 +28,7 @@ export const auth: Translation<typeof source> = {
     birthDate: 'Data de naixement (opcional)',
     birthDateExample: 'DD/MM/AAAA',
     emergencyContact: 'Contacte d’emergència (opcional)',
-    emergencyContactHint: 'Un nom i un telèfon. Només el veu el personal del centre.',
+    emergencyContactHint: 'Un nom i un telèfon. Només el veu l’equip del centre.',
     finish: 'Continua',
     notMe: 'Fes servir un altre correu',
   },

@@ -25,12 +25,12 @@ export const door: Translation<typeof source> = {
     no_entitlement: 'No tens cap passi ni abonament per a avui. Pregunta a recepció.',
     unreachable:
       'Aquest lector no connecta amb el servidor i no pot comprovar els codis. Pregunta a recepció.',
-    revoked: 'S’ha revocat la clau d’aquesta porta. El personal ha de tornar a vincular el lector.',
+    revoked: 'S’ha revocat la clau d’aquesta porta. L’equip ha de tornar a vincular el lector.',
   },
   pair: {
     subtitle: 'Vincula aquest dispositiu un cop i comprovarà els codis dels membres',
     key: 'Clau de la porta',
-    hint: 'El personal la veu un sol cop, en afegir la porta.',
+    hint: 'L’equip la veu un sol cop, en afegir la porta.',
     demoHint: 'A la demo és demo-door-key.',
     action: 'Vincula',
   },

@@ -10,7 +10,7 @@ export const inbox: Translation<typeof source> = {
   markAllRead: 'Marca-les totes com a llegides',
   empty: 'No tens cap notificació',
   emptyHint:
-    'Aquí veuràs les places que queden lliures, els canvis d’horari i els avisos del centre.',
+    'Aquí veuràs les places que queden lliures, els canvis d’horari i els anuncis del centre.',
   reminder: {
     title: '{{name}} comença d’aquí a una hora',
     body: 'A les {{time}}. Sala: {{room}}.',

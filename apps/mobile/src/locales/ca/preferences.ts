@@ -7,7 +7,7 @@ export const preferences: Translation<typeof source> = {
   category: {
     class: 'Classes',
     schedule_change: 'Canvis d’horari',
-    announcement: 'Avisos',
+    announcement: 'Anuncis',
     community: 'Comunitat',
   },
   notificationsHint:

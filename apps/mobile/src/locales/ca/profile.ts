@@ -23,12 +23,12 @@ export const profile: Translation<typeof source> = {
   noPurchases: 'Encara no has comprat res.',
   olderPurchases: 'Mostra les anteriors',
   deletion: {
-    action: 'Sol·licita l’esborrat de les dades',
-    question: 'Vols esborrar les teves dades?',
+    action: 'Sol·licita l’eliminació de les dades',
+    question: 'Vols eliminar les teves dades?',
     effect:
-      'En un termini de 30 dies, el centre esborrarà el teu perfil, les reserves, les publicacions i les fotos, i perdràs l’abonament que tinguis. Les compres es conserven sense el teu nom. Fins aleshores pots retirar la sol·licitud.',
+      'En un termini de 30 dies, el centre eliminarà el teu perfil, les reserves, les publicacions i les fotos, i perdràs l’abonament que tinguis. Les compres es conserven sense el teu nom. Fins aleshores pots retirar la sol·licitud.',
     confirm: 'Envia la sol·licitud',
-    requested: 'Has demanat que esborrem les teves dades. Ho farem com a molt tard el {{date}}.',
+    requested: 'Has demanat que eliminem les teves dades. Ho farem com a molt tard el {{date}}.',
     withdraw: 'Retira la sol·licitud',
   },
 };

@@ -7,7 +7,7 @@ export const shop: Translation<typeof source> = {
   passHint: 'Entra i surt tot el dia',
   planHint_one: '{{count}} dia',
   planHint_other: '{{count}} dies',
-  renewal: 'Els abonaments no es renoven sols. Un de nou comença l’endemà que s’acabi l’actual.',
+  renewal: 'Els abonaments no es renoven sols. El nou comença l’endemà de l’últim dia de l’actual.',
   validity: 'Validesa',
   buy: 'Compra',
   buyNamed: 'Compra: {{product}}',

@@ -29,7 +29,7 @@ export const auth: Translation<typeof source> = {
     birthDate: 'Fecha de nacimiento (opcional)',
     birthDateExample: 'DD/MM/AAAA',
     emergencyContact: 'Contacto de emergencia (opcional)',
-    emergencyContactHint: 'Un nombre y un teléfono. Solo lo ve el personal del centro.',
+    emergencyContactHint: 'Un nombre y un teléfono. Solo lo ve el equipo del centro.',
     finish: 'Continuar',
     notMe: 'Usar otro correo',
   },

@@ -25,13 +25,12 @@ export const door: Translation<typeof source> = {
     no_entitlement: 'No tienes pase ni abono para hoy. Pregunta en recepción.',
     unreachable:
       'Este lector no conecta con el servidor y no puede comprobar los códigos. Pregunta en recepción.',
-    revoked:
-      'Se ha revocado la clave de esta puerta. El personal debe volver a vincular el lector.',
+    revoked: 'Se ha revocado la clave de esta puerta. El equipo debe volver a vincular el lector.',
   },
   pair: {
     subtitle: 'Vincula este dispositivo una vez y comprobará los códigos de los miembros',
     key: 'Clave de la puerta',
-    hint: 'El personal la ve una sola vez, al añadir la puerta.',
+    hint: 'El equipo la ve una sola vez, al añadir la puerta.',
     demoHint: 'En la demo es demo-door-key.',
     action: 'Vincular',
   },

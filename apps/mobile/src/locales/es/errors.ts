@@ -19,7 +19,7 @@ export const errors: Translation<typeof source> = {
     session_cancelled: 'La clase está cancelada.',
     daily_limit: 'El límite es de tres reservas en un mismo día.',
     too_late: 'Demasiado tarde para cancelar.',
-    class_full: 'La clase está completa.',
+    class_full: 'La clase está llena.',
     capacity_below_taken: 'El aforo no puede ser menor que las plazas ya ocupadas.',
     no_place_held: 'Esa reserva no tiene plaza en la clase.',
     too_early: 'Se puede pasar lista desde una hora antes de la clase.',

@@ -10,7 +10,7 @@ export const inbox: Translation<typeof source> = {
   markAllRead: 'Marcar todas como leídas',
   empty: 'No tienes notificaciones',
   emptyHint:
-    'Aquí verás las plazas que quedan libres, los cambios de horario y los avisos del centro.',
+    'Aquí verás las plazas que quedan libres, los cambios de horario y los anuncios del centro.',
   reminder: {
     title: '{{name}} empieza dentro de una hora',
     body: 'A las {{time}}. Sala: {{room}}.',

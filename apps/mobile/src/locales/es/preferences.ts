@@ -3,11 +3,11 @@ import type { Translation } from '../translation';
 
 export const preferences: Translation<typeof source> = {
   title: 'Preferencias',
-  offline: 'Estás sin conexión. Algunos ajustes la necesitan.',
+  offline: 'No tienes conexión. Algunos ajustes la necesitan.',
   category: {
     class: 'Clases',
     schedule_change: 'Cambios de horario',
-    announcement: 'Avisos',
+    announcement: 'Anuncios',
     community: 'Comunidad',
   },
   notificationsHint:

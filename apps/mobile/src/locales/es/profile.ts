@@ -23,12 +23,12 @@ export const profile: Translation<typeof source> = {
   noPurchases: 'Aún no has comprado nada.',
   olderPurchases: 'Ver las anteriores',
   deletion: {
-    action: 'Solicitar el borrado de mis datos',
-    question: '¿Borrar tus datos?',
+    action: 'Solicitar la eliminación de mis datos',
+    question: '¿Eliminar tus datos?',
     effect:
-      'En un plazo de 30 días, el centro borrará tu perfil, tus reservas, tus publicaciones y tus fotos, y perderás el abono que tengas. Las compras se conservan sin tu nombre. Hasta entonces puedes retirar la solicitud.',
+      'En un plazo de 30 días, el centro eliminará tu perfil, tus reservas, tus publicaciones y tus fotos, y perderás el abono que tengas. Las compras se conservan sin tu nombre. Hasta entonces puedes retirar la solicitud.',
     confirm: 'Enviar la solicitud',
-    requested: 'Has pedido que borremos tus datos. Lo haremos como muy tarde el {{date}}.',
+    requested: 'Has pedido que eliminemos tus datos. Lo haremos como muy tarde el {{date}}.',
     withdraw: 'Retirar la solicitud',
   },
 };

@@ -18,7 +18,7 @@ export const shop: Translation<typeof source> = {
   pending: 'Tu pago está pendiente de confirmación. No hace falta que vuelvas a pagar.',
   confirmedLate: 'Tu pago se ha confirmado.',
   storeDown: 'La tienda de aplicaciones no responde.',
-  offline: 'Estás sin conexión. La necesitas para comprar.',
+  offline: 'No tienes conexión. La necesitas para comprar.',
   empty: 'Ahora no hay nada a la venta',
   emptyHint: 'Pregunta en recepción.',
   demo: {
