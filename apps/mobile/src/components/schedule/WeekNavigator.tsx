@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '@center/core';
+import { addDays, daysBetween, type LocalDate } from '@center/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +10,8 @@ import { Touchable } from '@components/ui/Touchable';
 import { useFormat } from '@hooks/useFormat';
 import { useToday } from '@hooks/useToday';
 
+const DAYS_WITHOUT_YEAR = 180;
+
 interface Props {
   monday: LocalDate;
   onMove: (days: number) => void;
@@ -19,9 +21,8 @@ interface Props {
 export function WeekNavigator({ monday, onMove, onToday }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const thisYear = useToday().slice(0, 4);
   const sunday = addDays(monday, 6);
-  const isThisYear = monday.startsWith(thisYear) || sunday.startsWith(thisYear);
+  const isNear = Math.abs(daysBetween(useToday(), monday)) < DAYS_WITHOUT_YEAR;
 
   return (
     <View className="flex-row items-center gap-2">
@@ -37,7 +38,7 @@ export function WeekNavigator({ monday, onMove, onToday }: Props): ReactElement 
           aria-live="polite"
           className="grow basis-20 text-center"
         >
-          {isThisYear ? format.dayRange(monday, sunday) : format.dateRange(monday, sunday)}
+          {isNear ? format.dayRange(monday, sunday) : format.dateRange(monday, sunday)}
         </Text>
         <Touchable onPress={onToday} className="min-w-11 justify-center rounded-xl">
           <Pill label={t('common.today')} />

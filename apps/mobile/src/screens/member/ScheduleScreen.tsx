@@ -59,12 +59,7 @@ export function ScheduleScreen(): ReactElement {
   ] as const;
 
   return (
-    <Screen
-      wide={view === 'week'}
-      sticky={view === 'week' ? [1] : undefined}
-      scrollRef={scrollRef}
-      onRefresh={week.refetch}
-    >
+    <Screen wide={view === 'week'} sticky={[1]} scrollRef={scrollRef} onRefresh={week.refetch}>
       <View className="gap-3">
         <ListHeader
           icon="calendar"
@@ -89,15 +84,15 @@ export function ScheduleScreen(): ReactElement {
           <MyBookingsButton />
         </View>
       </View>
-      {view === 'week' && (
-        <View className="rounded-t-3xl bg-white px-1 pb-0.5 pt-2">
+      <View className={view === 'week' ? 'rounded-t-3xl bg-white px-1 pb-0.5 pt-2' : ''}>
+        {view === 'week' && (
           <View style={{ marginLeft: AXIS_WIDTH }}>
             <WeekDays monday={monday} onSelect={showDay} />
           </View>
-        </View>
-      )}
+        )}
+      </View>
       {view === 'day' ? (
-        <DatePager testID="classes" date={day} step={1} onTurn={move} className="-mb-3 grow pb-3">
+        <DatePager testID="classes" date={day} step={1} onTurn={move} className="-my-3 grow pb-3">
           {(date) => (
             <ClassesOf {...choice} date={date}>
               {(sessions) => <DayClasses sessions={sessions} />}
