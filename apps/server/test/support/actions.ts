@@ -10,7 +10,7 @@ const ACTIONS = {
     return member.request(`DELETE /bookings/${my_booking?.id ?? id}`);
   },
   resize: ({ staff }, member, { id }, number) =>
-    staff.request(`PATCH /staff/sessions/${id}`, { capacity: 1 + number }),
+    staff.request(`PATCH /staff/sessions/${id}`, { capacity: 1 + (number % 3) }),
   move: ({ staff }, member, { id }, number) =>
     staff.request(`PATCH /staff/sessions/${id}`, {
       starts_at: `2026-10-${20 + (number % 2)}T${HOURS[number]}:00`,
@@ -28,7 +28,13 @@ const ACTIONS = {
 };
 
 export const anyAction = fc.record({
-  name: fc.constantFrom(...Object.keys(ACTIONS), ...Array(6).fill('book'), 'cancel'),
+  name: fc.constantFrom(
+    ...Object.keys(ACTIONS),
+    ...Array(6).fill('book'),
+    'cancel',
+    'resize',
+    'resize',
+  ),
   member: fc.nat(999),
   session: fc.nat(HOURS.length - 1),
   number: fc.nat(HOURS.length - 1),
