@@ -13,10 +13,10 @@ import { calendarOf } from './feed';
 type Feed = EndpointOutput<'GET /me/calendar-feed'>;
 
 export const calendarRoutes: Routes = (route, ctx, app) => {
-  const { db, publicUrl } = ctx;
+  const { db } = ctx;
 
   function feedOf({ calendar_token }: ProfileRow): Feed {
-    return { url: calendar_token && `${publicUrl}/calendar/${calendar_token}.ics` };
+    return { url: calendar_token && `${ctx.publicUrl}/calendar/${calendar_token}.ics` };
   }
 
   async function setToken(id: string, calendar_token: SQL | null): Promise<Feed> {
