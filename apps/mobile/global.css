@@ -19,3 +19,9 @@ input:focus-visible,
 textarea:focus-visible {
   outline-color: theme('colors.brand');
 }
+
+/* Tailwind's reset would win over `placeholderTextColor`, with a grey too light to read. */
+input::placeholder,
+textarea::placeholder {
+  color: theme('colors.placeholder');
+}

@@ -1,12 +1,9 @@
 import type { Product, Purchase, Sale } from '@center/core/contracts';
-import {
-  useInfiniteQuery,
-  useQuery,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { shopService } from '@services/shop.service';
+
+import { usePagedList } from './usePagedList';
 
 export const shopKeys = {
   products: ['catalog', 'products'] as const,
@@ -25,13 +22,7 @@ export function useProducts(): UseQueryResult<Product[]> {
 }
 
 export function usePurchases(): UseInfiniteQueryResult<Purchase[]> {
-  return useInfiniteQuery({
-    queryKey: shopKeys.purchases,
-    queryFn: ({ pageParam }) => shopService.purchases(pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next_cursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+  return usePagedList(shopKeys.purchases, shopService.purchases);
 }
 
 export function useSale(id: string): UseQueryResult<Sale> {

@@ -158,5 +158,5 @@ test('a store that does not answer can be asked again', async () => {
   store.fetchProducts.mockRejectedValueOnce(new Error('Billing is unavailable'));
   await renderApp('shop', WITH_STORE);
   await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
-  await screen.findByRole('button', { name: 'Buy: Monthly' });
+  await screen.findByRole('button', { name: 'Buy: Monthly', disabled: false, busy: false });
 });

@@ -1,4 +1,4 @@
-import type { AccessStatus } from '@center/core';
+import { localDate, type AccessStatus } from '@center/core';
 import type { Entitlement } from '@center/core/contracts';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
@@ -8,8 +8,10 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@components/ui/Avatar';
 import { Text } from '@components/ui/Text';
 import { colors } from '@constants/theme';
+import { useCenter } from '@hooks/useCenter';
 import { useFormat } from '@hooks/useFormat';
 import { useMe } from '@hooks/useMe';
+import { useToday } from '@hooks/useToday';
 
 import { AccessPill } from './AccessPill';
 
@@ -18,9 +20,12 @@ type Status = AccessStatus<Entitlement>;
 function PlanLine({ status }: { status: Exclude<Status, { state: 'none' }> }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
+  const zone = useCenter().time_zone;
   const { product, valid_from, valid_to } = status.entitlement;
   const end = status.admits ? status.until : valid_to;
-  const date = format.shortDate(status.state === 'starts_later' ? valid_from : end);
+  const day = localDate(status.state === 'starts_later' ? valid_from : end, zone);
+  const date = day.slice(0, 4) === today.slice(0, 4) ? format.shortDate(day) : format.date(day);
   return (
     <Text variant="small" color="white">
       {t(`access.plan.${status.state}`, { plan: format.name(product), date })}

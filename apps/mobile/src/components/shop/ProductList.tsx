@@ -56,7 +56,7 @@ export function ProductList({ products, day, onPaid }: Props): ReactElement {
     if (unsettled.includes(product.id) && !isPaying) {
       return <Banner icon="time" message={t('shop.pending')} />;
     }
-    if (!isListed && !listings.isPending) {
+    if (!isListed && listings.isSuccess) {
       return (
         <Text variant="label" color="muted" className="text-center">
           {t('shop.atReception')}
@@ -73,7 +73,7 @@ export function ProductList({ products, day, onPaid }: Props): ReactElement {
           label={t('shop.buy')}
           aria-label={t('shop.buyNamed', { product: format.name(product) })}
           loading={isPaying || listings.isPending}
-          disabled={!online || (checkout.isPending && !isPaying)}
+          disabled={!online || (!isListed && listings.isError) || (checkout.isPending && !isPaying)}
           onPress={() => buy(product)}
         />
       </>

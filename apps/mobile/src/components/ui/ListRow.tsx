@@ -40,12 +40,15 @@ export function ListRow({
   return (
     <Row className={`flex-row items-center gap-3 ${className}`} {...rest}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <View className="flex-1">
-        {caption ? <Text variant="caption">{caption}</Text> : null}
-        <Text variant="strong">{title}</Text>
-        {subtitle ? <Text variant="small">{subtitle}</Text> : null}
+      {/* Where both do not fit, what trails goes under the text instead of breaking its words. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-28">
+          {caption ? <Text variant="caption">{caption}</Text> : null}
+          <Text variant="strong">{title}</Text>
+          {subtitle ? <Text variant="small">{subtitle}</Text> : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {rest.onPress && <Icon name="chevron-forward" color="muted" />}
     </Row>
   );
