@@ -1,4 +1,4 @@
-import { DAILY_BOOKING_LIMIT, type BookingAction } from '@center/core';
+import { DAILY_BOOKING_LIMIT, DAY, type BookingAction } from '@center/core';
 import type { ScheduledClass } from '@center/core/contracts';
 import type { Formats } from '@center/core/language';
 import type { TFunction } from 'i18next';
@@ -28,10 +28,10 @@ export function deadlineNote(
   deadline: number,
   { now, t, format }: Omit<Context, 'session'>,
 ): string {
-  const [day, time] = [format.shortDay(deadline), format.time(deadline)];
-  return day === format.shortDay(now)
-    ? t('booking.note.deadlineToday', { time })
-    : t('booking.note.deadline', { day, time });
+  const time = format.time(deadline);
+  if (format.date(deadline) === format.date(now)) return t('booking.note.deadlineToday', { time });
+  const day = deadline - now < 6 * DAY ? format.weekday(deadline) : format.day(deadline);
+  return t('booking.note.deadline', { day, time });
 }
 
 export function actionFace(

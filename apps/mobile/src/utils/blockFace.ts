@@ -53,9 +53,22 @@ function shortName(name: string): string {
   return letters.slice(0, letters.length > 4 ? 3 : 4).join('');
 }
 
+const placesTexts = new WeakMap<TFunction, Record<string, { whole: string; brief: string }>>();
+
+/** Translating is the dearest part of a block, and a week repeats the same few counts. */
+function placesText(session: ScheduledClass, t: TFunction): { whole: string; brief: string } {
+  const { spots_left: free, capacity } = session;
+  const known = placesTexts.get(t) ?? {};
+  placesTexts.set(t, known);
+  return (known[`${free}/${capacity}`] ??= {
+    whole: t('schedule.free', { free, capacity }),
+    brief: free === 0 ? t('schedule.full') : t('schedule.freeShort', { free }),
+  });
+}
+
 function classFace(session: ScheduledClass, roomy: boolean, context: FaceContext): BlockFace {
   const { t, format, lookOf, now } = context;
-  const { starts_at, my_booking, spots_left: free, capacity } = session;
+  const { starts_at, my_booking } = session;
   const look = lookOf(session.discipline_id);
   const over = isOver(session, now);
   const shades = over ? GREY : look;
@@ -65,16 +78,14 @@ function classFace(session: ScheduledClass, roomy: boolean, context: FaceContext
   const color = filled ? colors.white : shades.ink;
 
   const time = format.time(starts_at);
+  const places = placesText(session, t);
   const state =
     standing === 'open'
-      ? t('schedule.free', { free, capacity })
+      ? places.whole
       : t(`schedule.standing.${standing}`, { position: my_booking?.waitlist_pos ?? 1 });
   const name = roomy ? look.name : shortName(look.name);
   const lines: Line[] = [{ text: name, color, bold: true, struck: standing === 'cancelled' }];
-  if (standing === 'open') {
-    const places = roomy ? state : t('schedule.freeShort', { free });
-    lines.push({ text: free === 0 ? t('schedule.full') : places, color });
-  }
+  if (standing === 'open') lines.push({ text: roomy ? places.whole : places.brief, color });
   if (roomy) lines.push({ text: time, color });
 
   return {

@@ -36,7 +36,7 @@ describe('the one action', () => {
       'You’re number 2 on the waitlist',
       { my_booking: aBooking('waitlisted', 2) },
     ],
-    ['Cancel booking', /You can cancel until Thu,? 11 Mar at 17:00/, { my_booking: aBooking() }],
+    ['Cancel booking', 'You can cancel until Thursday at 17:00', { my_booking: aBooking() }],
     [
       'Cancel booking',
       'You can cancel until 17:00 today',

@@ -1,4 +1,4 @@
-import { MINUTE } from '@center/core';
+import { DAY, MINUTE, toMillis } from '@center/core';
 import type { Booking, ClassSession, ScheduledClass } from '@center/core/contracts';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +20,14 @@ import { StandingPill } from './StandingPill';
 
 export function openClass(id: string): void {
   navigate('ClassDetail', { id });
+}
+
+/** Short enough for the column under the time: "Tomorrow", "Saturday" or "30 Dec". */
+function briefDay(startsAt: string, now: number, format: ReturnType<typeof useFormat>): string {
+  const relative = format.relativeDay(startsAt, now);
+  if (relative !== format.shortDay(startsAt)) return relative;
+  const ahead = toMillis(startsAt) - now;
+  return ahead > 0 && ahead < 6 * DAY ? format.weekday(startsAt) : format.shortDate(startsAt);
 }
 
 interface Props {
@@ -62,7 +70,7 @@ export const ClassCard = memo(function ClassCard({
               </Text>
               <Text variant="caption">
                 {dated
-                  ? format.relativeDay(session.starts_at, now)
+                  ? briefDay(session.starts_at, now, format)
                   : t('schedule.minutes', { minutes: session.duration_min })}
               </Text>
             </View>

@@ -5,6 +5,8 @@ import { ChipGroup } from '@components/ui/ChipGroup';
 import { useDisciplines } from '@hooks/useDisciplines';
 import { useFormat } from '@hooks/useFormat';
 
+import { MyBookingsButton } from './MyBookingsButton';
+
 interface Props {
   /** A discipline's id, or null for all. */
   value: string | null;
@@ -19,5 +21,13 @@ export const DisciplineFilter = memo(function DisciplineFilter(choice: Props): R
     { value: null, label: t('schedule.allDisciplines') },
     ...disciplines.map((one) => ({ value: one.id, label: format.name(one), dot: one.color })),
   ];
-  return <ChipGroup scroll label={t('schedule.discipline')} options={options} {...choice} />;
+  return (
+    <ChipGroup
+      scroll
+      leading={<MyBookingsButton />}
+      label={t('schedule.discipline')}
+      options={options}
+      {...choice}
+    />
+  );
 });

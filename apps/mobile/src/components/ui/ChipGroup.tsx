@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from './Chip';
@@ -11,6 +11,8 @@ interface Props<Value> {
   onChange: (value: Value) => void;
   /** One row that scrolls through the gutter, instead of wrapping. */
   scroll?: boolean;
+  /** What scrolls along before the chips. */
+  leading?: ReactNode;
 }
 
 export function ChipGroup<Value extends string | number | null>({
@@ -19,12 +21,13 @@ export function ChipGroup<Value extends string | number | null>({
   value,
   onChange,
   scroll,
+  leading,
 }: Props<Value>): ReactElement {
   const chips = (
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row gap-2 ${scroll ? 'px-4' : 'flex-wrap'}`}
+      className={`flex-row gap-2 ${scroll ? '' : 'flex-wrap'}`}
     >
       {options.map((option) => (
         <Chip
@@ -41,7 +44,12 @@ export function ChipGroup<Value extends string | number | null>({
 
   return (
     <View className="-mx-4">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        horizontal
+        contentContainerClassName="gap-2 px-4"
+        showsHorizontalScrollIndicator={false}
+      >
+        {leading}
         {chips}
       </ScrollView>
     </View>

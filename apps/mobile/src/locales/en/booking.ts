@@ -51,7 +51,7 @@ export const booking = {
     titlePast: 'Who was booked',
     you: 'You',
     hidden: 'Hidden from others',
-    visible: 'Visible to other members',
+    visible: 'Visible to others',
     more: 'Show {{number}} more',
     none: 'Nobody has booked.',
     waiting_one: '{{count}} person on the waitlist',

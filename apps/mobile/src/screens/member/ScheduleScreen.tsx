@@ -10,7 +10,6 @@ import { DayClasses } from '@components/schedule/DayClasses';
 import { DisciplineFilter } from '@components/schedule/DisciplineFilter';
 import { AXIS_WIDTH } from '@components/schedule/GridHours';
 import { LastUpdated } from '@components/schedule/LastUpdated';
-import { MyBookingsButton } from '@components/schedule/MyBookingsButton';
 import { WeekDays } from '@components/schedule/WeekDays';
 import { WeekGrid } from '@components/schedule/WeekGrid';
 import { WeekNavigator } from '@components/schedule/WeekNavigator';
@@ -77,12 +76,7 @@ export function ScheduleScreen(): ReactElement {
           <ZoneNotice />
         </ListHeader>
         <LastUpdated query={week} />
-        <View className="flex-row">
-          <View className="flex-1 pr-6">
-            <DisciplineFilter value={disciplineId} onChange={setDisciplineId} />
-          </View>
-          <MyBookingsButton />
-        </View>
+        <DisciplineFilter value={disciplineId} onChange={setDisciplineId} />
       </View>
       <View className={view === 'week' ? 'rounded-t-3xl bg-white px-1 pb-0.5 pt-2' : ''}>
         {view === 'week' && (
