@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 
-import type { Db, Store } from '../../db/store';
+import { type Db, LOCKS, type Store } from '../../db/store';
 import type { MailOrder, Outbox } from './outbox';
 
 const DAY_SECONDS = 24 * 60 * 60;
@@ -19,24 +19,32 @@ const RETRIES: Record<MailOrder['kind'], PgBoss.RetryOptions> = {
   notification: retryPolicy(15, 3 * DAY_SECONDS),
 };
 
-/** Runs a statement with `$1` placeholders on a database or inside a transaction. */
-function run(db: Db, text: string, values: unknown[]): Promise<{ rows: unknown[] }> {
-  const pieces = text
-    .split(/\$(\d+)/)
-    .map((piece, index) => (index % 2 ? sql.param(values[Number(piece) - 1]) : sql.raw(piece)));
-  return db.execute(sql.join(pieces));
-}
+/** Lets pg-boss, which writes `$1` placeholders, work on a database or inside a transaction. */
+const adapt = (db: Db): PgBoss.Db => ({
+  executeSql(text, values) {
+    const pieces = text
+      .split(/\$(\d+)/)
+      .map((piece, index) => (index % 2 ? sql.param(values[Number(piece) - 1]) : sql.raw(piece)));
+    return db.execute(sql.join(pieces));
+  },
+});
 
 export async function openMailQueue(store: Store): Promise<PgBoss> {
+  const { executeSql } = adapt(store.db);
   const boss = new PgBoss({
     db: {
-      executeSql: (text, values) => (values ? run(store.db, text, values) : store.runScript(text)),
+      executeSql: (text, values) => (values ? executeSql(text, values) : store.runScript(text)),
     },
     schedule: false,
     maintenanceIntervalSeconds: 30,
   });
   await boss.start();
-  for (const kind of Object.keys(RETRIES)) await boss.createQueue(kind);
+  // Processes that create queues at the same time deadlock.
+  await store.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(${LOCKS.seed})`);
+    const creator = new PgBoss({ db: adapt(tx) });
+    for (const kind of Object.keys(RETRIES)) await creator.createQueue(kind);
+  });
   return boss;
 }
 
@@ -50,7 +58,7 @@ export function createOutbox(boss: PgBoss): Outbox {
         data: { id },
         expireInSeconds: HELD_SECONDS,
       }));
-      await boss.insert(jobs, { db: { executeSql: (text, values) => run(tx, text, values) } });
+      await boss.insert(jobs, { db: adapt(tx) });
     },
   };
 }
