@@ -26,5 +26,7 @@ export function sendError(
     // Only the root's stack: the wrapper and the other fields quote the query's values.
     request.log.error({ route: request.routeOptions.url, stack: rootCause(error).stack }, code);
   }
+  // Fastify would hang up on a client that is still sending, which then never reads the refusal.
+  if (code === 'too_large') reply.removeHeader('connection');
   void reply.code(status).type('application/json').send(JSON.stringify({ code, message }));
 }

@@ -1,7 +1,7 @@
 import { DAY, MAX_PHOTO_BYTES, SECOND } from '@center/core';
 import multipart from '@fastify/multipart';
 import { eq } from 'drizzle-orm';
-import type { FastifyError, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 
 import { found } from '../../db/queries';
 import { photos } from '../../db/schema';
@@ -17,22 +17,26 @@ const ADDRESSES = { full: '/media/:id', small: '/media/:id/small' };
 const CACHE_POLICY = `private, max-age=${(7 * DAY) / SECOND}, immutable`;
 const HOW_TO_UPLOAD = 'Send the photo as the field `file` of a multipart form.';
 
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = await request.file();
-    if (part?.fieldname === 'file') return await part.toBuffer();
-  } catch (error) {
-    if ((error as FastifyError).code === 'FST_REQ_FILE_TOO_LARGE') {
-      throw new Refusal('too_large', `A photo can be up to ${MAX_PHOTO_BYTES / 2 ** 20} MB.`);
-    }
-  }
+function refuseForm(): never {
   throw new Refusal('invalid_request', HOW_TO_UPLOAD);
+}
+
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  const part = await request.file().catch(refuseForm);
+  if (part?.fieldname !== 'file') refuseForm();
+  const content = await part.toBuffer().catch(refuseForm);
+  if (part.file.truncated) {
+    throw new Refusal('too_large', `A photo can be up to ${MAX_PHOTO_BYTES / 2 ** 20} MB.`);
+  }
+  return content;
 }
 
 export const mediaRoutes: Routes = (_route, ctx, app) => {
   // In a scope of its own, so that no other route takes forms.
   void app.register(async (uploads) => {
     await uploads.register(multipart, {
+      // Its own error is missed when the cut falls between two chunks.
+      throwFileSizeLimit: false,
       limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 8, fieldSize: 1024 },
     });
     createRoute(uploads)('POST /media', async ({ caller, request }) => {
