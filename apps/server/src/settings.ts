@@ -1,6 +1,5 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { isIP } from 'node:net';
 
 import type { Center } from '@center/core/contracts';
 import { IANAZone } from 'luxon';
@@ -34,7 +33,10 @@ const serviceAccountSchema = z.object({
   token_uri: z.url(),
 });
 
-const isAddressOrRange = (text: string): boolean => isIP(text.replace(/\/\d+$/, '')) > 0;
+const ipOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+/** Trusting every address would let anyone choose their own. */
+const isProxy = (text: string): boolean =>
+  ipOrRange.safeParse(text).success && !text.endsWith('/0');
 
 const CENTER = {
   CENTER_NAME: z.string().default('Martial Arts Center'),
@@ -73,7 +75,7 @@ const PRODUCTION = {
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000).describe('a port number'),
   HOST: z.string().default('127.0.0.1'),
   TRUST_PROXY: commaList
-    .refine((entries) => entries.every(isAddressOrRange))
+    .refine((entries) => entries.every(isProxy))
     .optional()
     .describe("the reverse proxy's IP addresses or ranges, such as 127.0.0.1"),
   ...CENTER,

@@ -13,7 +13,11 @@ import { listen, WEB_FOLDER } from './listen';
 const NO_PROXY_WARNING =
   'TRUST_PROXY is not set, so behind a proxy all visitors share one sign-in rate limit.';
 
-export async function createProductionServer(settings: Settings, store: Store): Promise<Server> {
+export async function createProductionServer(
+  settings: Settings,
+  store: Store,
+  webFolder?: string,
+): Promise<Server> {
   const stores = openStores(settings, (message) => server.app.log.warn(message));
   const { appStore, play } = stores;
   const server: Server = await createServer({
@@ -31,7 +35,7 @@ export async function createProductionServer(settings: Settings, store: Store): 
     appSecret: settings.APP_SECRET,
     sendMail: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     checkReceipt: checkStoreReceipts({ appStore: appStore?.check, play: play?.check }),
-    webFolder: WEB_FOLDER,
+    webFolder,
     fastify: {
       // Requests are logged at `info`, and some addresses, like the calendar feed's, are secrets.
       logger: { level: 'warn' },
@@ -46,7 +50,8 @@ export async function createProductionServer(settings: Settings, store: Store): 
 
 export async function runServe(): Promise<void> {
   const settings = readSettings(process.env);
-  const { app } = await createProductionServer(settings, await openPostgres(settings.DATABASE_URL));
+  const store = await openPostgres(settings.DATABASE_URL);
+  const { app } = await createProductionServer(settings, store, WEB_FOLDER);
   const port = await listen(app, { host: settings.HOST, port: settings.PORT });
   if (!settings.TRUST_PROXY) app.log.warn(NO_PROXY_WARNING);
   console.log(`Serving ${settings.PUBLIC_URL} from ${settings.HOST}:${port}`);
