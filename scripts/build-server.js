@@ -3,7 +3,6 @@ import { dirname, join, relative } from 'node:path';
 import { build } from 'esbuild';
 import { ROOT, say } from './npm.js';
 
-const DIST = join(ROOT, 'dist');
 const SOURCE = join(ROOT, 'apps/server/src');
 const SWAGGER_UI = join(ROOT, 'node_modules/@fastify/swagger-ui');
 
@@ -23,18 +22,18 @@ const relocateSwaggerUi = {
   },
 };
 
-export async function buildServer() {
+export async function buildServer(folder = join(ROOT, 'dist')) {
   say('Building the server.');
-  await mkdir(DIST, { recursive: true });
-  for (const name of await readdir(DIST)) {
-    if (name !== 'web') await rm(join(DIST, name), { recursive: true });
+  await mkdir(folder, { recursive: true });
+  for (const name of await readdir(folder)) {
+    if (name !== 'web') await rm(join(folder, name), { recursive: true });
   }
   // The package depends only on what cannot be bundled: native code and WebAssembly.
   const { dependencies } = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8'));
   await build({
     absWorkingDir: ROOT,
     entryPoints: [join(SOURCE, 'cli.ts')],
-    outdir: DIST,
+    outdir: folder,
     bundle: true,
     splitting: true,
     platform: 'node',
@@ -44,9 +43,9 @@ export async function buildServer() {
     banner: { js: PREAMBLE },
     plugins: [relocateSwaggerUi],
   });
-  await cp(join(SOURCE, 'db/migrations'), join(DIST, 'migrations'), {
+  await cp(join(SOURCE, 'db/migrations'), join(folder, 'migrations'), {
     recursive: true,
     filter: (file) => !file.endsWith('_snapshot.json'),
   });
-  await cp(join(SWAGGER_UI, 'static'), join(DIST, 'swagger-ui/static'), { recursive: true });
+  await cp(join(SWAGGER_UI, 'static'), join(folder, 'swagger-ui/static'), { recursive: true });
 }
