@@ -1,5 +1,3 @@
-import 'partysocket/event-target-polyfill';
-
 import type { LiveMessage, LiveTopic } from '@center/core/contracts';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import ReconnectingSocket from 'partysocket/ws';
@@ -8,6 +6,9 @@ import { SERVER_ADDRESS } from '@configs/serverAddress';
 import { useSessionStore } from '@stores/session.store';
 
 import { callApi } from './api';
+
+// partysocket copies each message into a MessageEvent, which React Native lacks. The copy is unused.
+if (!('MessageEvent' in globalThis)) Object.assign(globalThis, { MessageEvent: Event });
 
 interface LiveListener {
   onTopic(topic: LiveTopic): void;

@@ -32,7 +32,8 @@ export async function send<Body>(request: AxiosRequestConfig, bearer?: string): 
   // A proxy's error page or a Wi-Fi portal has no stamp, and its word signs nobody out.
   if (!serverTime) throw unanswered('offline');
   learnServerTime(serverTime, sentAt, Date.now());
-  useConnectionStore.setState({ reachable: true });
+  // An answer outranks the system's word: a laptop with no network still reaches its own demo.
+  useConnectionStore.setState({ connected: true, reachable: true });
 
   if (status >= 400) throw new ApiError(data.code, status, data.message);
   return data;

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { i18n } from '@configs/i18n';
+import { queryClient } from '@configs/queryClient';
 import { useConnectionStore } from '@stores/connection.store';
 import { chooseLanguage, useLanguageStore } from '@stores/language.store';
 
@@ -21,6 +22,7 @@ test('without a choice on this phone, the profile’s language is used and nothi
 test('a choice made offline applies at once, and reaches the profile with the connection', async () => {
   await renderApp('preferences');
   await screen.findByText('Preferences');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   act(() => useConnectionStore.setState({ connected: false }));
   await userEvent.press(screen.getByTestId('language-ca'));
   expect(screen.getByText('Preferències')).toBeOnTheScreen();

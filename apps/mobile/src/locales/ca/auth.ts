@@ -17,6 +17,7 @@ export const auth: Translation<typeof source> = {
   link: {
     subtitle: 'Inicia la sessió amb l’enllaç del correu',
     incomplete: 'Aquest enllaç és incomplet. Torna’l a obrir des del correu o demana un codi nou.',
+    replaces: 'Aquí ja hi ha una sessió iniciada. El compte d’aquest enllaç la substituirà.',
     openApp: 'Obre’l a l’app del mòbil',
     startAgain: 'Torna al principi',
   },

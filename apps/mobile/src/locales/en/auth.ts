@@ -14,6 +14,7 @@ export const auth = {
   link: {
     subtitle: 'Sign in with the link from your e-mail',
     incomplete: 'This link is incomplete. Open it again from the e-mail, or ask for a new code.',
+    replaces: 'Someone is already signed in here. This link’s account will take their place.',
     openApp: 'Open in the phone app',
     startAgain: 'Back to the start',
   },

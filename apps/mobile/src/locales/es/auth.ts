@@ -18,6 +18,7 @@ export const auth: Translation<typeof source> = {
     subtitle: 'Inicia sesión con el enlace de tu correo',
     incomplete:
       'Este enlace está incompleto. Vuelve a abrirlo desde el correo o pide un código nuevo.',
+    replaces: 'Aquí ya hay una sesión iniciada. La cuenta de este enlace la sustituirá.',
     openApp: 'Abrir en la app del móvil',
     startAgain: 'Volver al principio',
   },

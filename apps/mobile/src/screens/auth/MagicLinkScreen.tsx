@@ -11,6 +11,7 @@ import { InlineError } from '@components/ui/InlineError';
 import { useCenter } from '@hooks/useCenter';
 import { isBadInput, useSignIn } from '@hooks/useSignIn';
 import { resetNavigation } from '@routes/navigation';
+import { useSessionStore } from '@stores/session.store';
 
 function openInPhoneApp(token: string): void {
   void Linking.openURL(`${Constants.expoConfig?.scheme}://app/sign-in#token=${token}`);
@@ -22,6 +23,7 @@ export function MagicLinkScreen(): ReactElement {
   const { name } = useCenter();
   const token = useLinkingURL()?.match(/#token=([\w.~-]+)/)?.[1];
   const signIn = useSignIn();
+  const isSignedIn = useSessionStore(({ profile }) => profile !== null);
 
   return (
     <EntryFrame title={name} subtitle={t('auth.link.subtitle')}>
@@ -32,6 +34,7 @@ export function MagicLinkScreen(): ReactElement {
       )}
       {token && !isBadInput(signIn.error) ? (
         <>
+          {isSignedIn && signIn.isIdle && <Banner tone="info" message={t('auth.link.replaces')} />}
           <Button
             testID="use-link"
             label={t('auth.signIn')}
