@@ -1,7 +1,6 @@
 import type { AccessEvent, MemberFile, Profile, Sale } from '@center/core/contracts';
 import {
   keepPreviousData,
-  useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -10,6 +9,7 @@ import {
 import { membersService, type DeskSale, type MemberChanges } from '@services/members.service';
 
 import { useStaffWrite, type StaffWrite } from './useStaffWrite';
+import { usePagedList } from './usePagedList';
 
 const memberKeys = {
   search: (text: string) => ['staff', 'search', text] as const,
@@ -43,14 +43,7 @@ export function useMemberFile(id: string): UseQueryResult<MemberFile> {
 }
 
 export function useEntries(): UseInfiniteQueryResult<AccessEvent[]> {
-  return useInfiniteQuery({
-    queryKey: memberKeys.entries,
-    queryFn: ({ pageParam }) => membersService.entries(pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next_cursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    gcTime: 0,
-  });
+  return usePagedList(memberKeys.entries, membersService.entries, { gcTime: 0 });
 }
 
 export function useDeletionQueue(): UseQueryResult<Profile[]> {

@@ -1,7 +1,6 @@
 import { MINUTE } from '@center/core';
 import type { BookedClass, Booking } from '@center/core/contracts';
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
@@ -18,6 +17,7 @@ import { showToast } from '@utils/toast';
 import { accessKeys } from './useAccess';
 import { useNow } from './useNow';
 import { scheduleKeys, storeMyBooking } from './useSchedule';
+import { usePagedList } from './usePagedList';
 
 const bookingKeys = {
   all: ['bookings'] as const,
@@ -47,14 +47,7 @@ export function useNextBooking(): BookedClass | undefined {
 }
 
 export function usePastBookings(): UseInfiniteQueryResult<BookedClass[]> {
-  return useInfiniteQuery({
-    queryKey: bookingKeys.past,
-    queryFn: ({ pageParam }) => bookingsService.past(pageParam || undefined),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.next_cursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    meta: { persist: true },
-  });
+  return usePagedList(bookingKeys.past, bookingsService.past, { meta: { persist: true } });
 }
 
 /** A place is shown as mine, or as given up, only once the server has said so. */

@@ -3,6 +3,7 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
+  type QueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
@@ -14,7 +15,7 @@ function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 export function usePagedList<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor?: string) => Promise<Page<Item>>,
-  options?: { staleTime: number },
+  options?: Pick<QueryOptions, 'gcTime' | 'meta'> & { staleTime?: number },
 ): UseInfiniteQueryResult<Item[]> {
   return useInfiniteQuery({
     queryKey,
