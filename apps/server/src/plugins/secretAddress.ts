@@ -5,12 +5,8 @@ export interface SecretAddress {
   Params: { id: string };
 }
 
-/**
- * For what is fetched without signing in, by whoever knows its random id: a photo or a calendar.
- * The level keeps that id out of the request log.
- */
+/** For what is fetched without signing in, by whoever knows its random id: a photo or a calendar. */
 export const SECRET_ADDRESS: RouteShorthandOptions = {
   config: { public: true },
-  logLevel: 'error',
   schema: { hide: true, params: idParams },
 };

@@ -5,6 +5,8 @@ import { Linking } from 'react-native';
 
 import { queryClient } from '@configs/queryClient';
 import { navigationRef } from '@routes/navigation';
+// Loaded now, since compiling them on a cold cache would outlast a wait in the first test.
+import '@screens/deferred';
 import { listenLive } from '@services/live.service';
 import { beginSession, endSession, saveAccount } from '@services/session.service';
 import { useCenterStore } from '@stores/center.store';

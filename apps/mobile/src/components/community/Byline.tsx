@@ -1,4 +1,4 @@
-import { MINUTE } from '@center/core';
+import { DAY, MINUTE, toMillis } from '@center/core';
 import type { Post } from '@center/core/contracts';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,11 +18,13 @@ export function Byline({ of: { author, created_at }, trailing }: Props): ReactEl
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow(MINUTE);
+  const isRecent = now - toMillis(created_at) < 7 * DAY;
+  const day = isRecent ? format.relativeDay(created_at, now) : format.date(created_at);
   return (
     <ListRow
       leading={<Avatar name={author.display_name} url={author.avatar_url} />}
       title={author.display_name ?? t('common.member')}
-      subtitle={`${format.relativeDay(created_at, now)} · ${format.time(created_at)}`}
+      subtitle={`${day} · ${format.time(created_at)}`}
       trailing={trailing}
     />
   );

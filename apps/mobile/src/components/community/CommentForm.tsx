@@ -38,7 +38,7 @@ export function CommentForm({ postId }: { postId: string }): ReactElement {
     <>
       <OfflineNotice />
       {online && <InlineError error={add.error} />}
-      <View className="flex-row items-end gap-2">
+      <View className="flex-row items-start gap-2">
         <FormField
           control={control}
           name="text"
@@ -48,7 +48,7 @@ export function CommentForm({ postId }: { postId: string }): ReactElement {
           onSubmitEditing={canSend ? () => void send() : undefined}
           className="flex-1"
         />
-        <View className="pb-[3px]">
+        <View className="pt-7">
           <IconButton
             icon="send"
             variant="filled"

@@ -22,9 +22,7 @@ function LikeButton({ post }: { post: Post }): ReactElement {
   const color = liked ? 'danger' : 'muted';
   return (
     <Touchable
-      role="checkbox"
-      aria-checked={liked}
-      aria-label={t('community.like', { count })}
+      aria-label={t(liked ? 'community.unlike' : 'community.like', { count })}
       disabled={!online}
       onPress={toggle}
       className={`${COUNTER} ${online ? '' : 'opacity-40'}`}

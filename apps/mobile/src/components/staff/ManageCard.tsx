@@ -5,6 +5,7 @@ import { Card } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
 import { Pill } from '@components/ui/Pill';
 import { useDeletionQueue } from '@hooks/useMembers';
+import { useFlaggedPosts } from '@hooks/useModeration';
 import { navigate } from '@routes/navigation';
 
 function WaitingWork({ count = 0 }: { count?: number }): ReactElement | null {
@@ -14,6 +15,7 @@ function WaitingWork({ count = 0 }: { count?: number }): ReactElement | null {
 export function ManageCard(): ReactElement {
   const { t } = useTranslation();
   const deletions = useDeletionQueue().data;
+  const reported = useFlaggedPosts('reported').data;
 
   return (
     <Card>
@@ -22,6 +24,13 @@ export function ManageCard(): ReactElement {
         tone="success"
         title={t('desk.entries.title')}
         onPress={() => navigate('Entries')}
+      />
+      <ListRow
+        icon="flag"
+        tone="warning"
+        title={t('community.review.title')}
+        trailing={<WaitingWork count={reported?.length} />}
+        onPress={() => navigate('PostReview')}
       />
       <ListRow
         icon="trash"

@@ -9,6 +9,7 @@ export const community: Translation<typeof source> = {
   writeFirst: 'Escriu la primera',
   offline: 'No tens connexió. La necessites per publicar i fer «m’agrada».',
   like: 'M’agrada ({{count}})',
+  unlike: 'Treu el teu «m’agrada» ({{count}})',
   gone: 'Aquesta publicació ja no hi és',
   goneHint: 'S’ha eliminat o s’ha ocultat.',
   toFeed: 'Mira les altres publicacions',

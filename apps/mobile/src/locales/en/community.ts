@@ -6,6 +6,7 @@ export const community = {
   writeFirst: 'Write the first post',
   offline: 'You’re offline. Posting and liking need a connection.',
   like: 'Like ({{count}})',
+  unlike: 'Remove your like ({{count}})',
   gone: 'This post is no longer here',
   goneHint: 'It was deleted or hidden.',
   toFeed: 'See the other posts',

@@ -9,6 +9,7 @@ export const community: Translation<typeof source> = {
   writeFirst: 'Escribe la primera',
   offline: 'No tienes conexión. La necesitas para publicar y dar «me gusta».',
   like: 'Me gusta ({{count}})',
+  unlike: 'Quitar tu «me gusta» ({{count}})',
   gone: 'Esta publicación ya no está',
   goneHint: 'Se ha eliminado u ocultado.',
   toFeed: 'Ver las demás publicaciones',

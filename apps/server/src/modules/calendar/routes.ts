@@ -5,8 +5,8 @@ import { eq, type SQL, sql } from 'drizzle-orm';
 
 import { found } from '../../db/queries';
 import { profiles } from '../../db/schema';
-import { SECRET_ADDRESS, type SecretAddress } from '../../plugins/secretAddress';
 import type { Routes } from '../../plugins/route';
+import { SECRET_ADDRESS, type SecretAddress } from '../../plugins/secretAddress';
 import { profileById, type ProfileRow } from '../profile/service';
 import { calendarOf } from './feed';
 
