@@ -15,7 +15,7 @@ import { Platform } from 'react-native';
 
 import type { Billing, Payment } from './billing';
 
-export interface StoreOrder {
+interface StoreOrder {
   products: Product[];
   profileId: string;
   /** The stores whose receipts the server can check. */

@@ -14,7 +14,7 @@ import { useLocale } from '@stores/language.store';
 
 import { useCenter } from './useCenter';
 
-export interface Format extends Formats {
+interface Format extends Formats {
   /** A discipline's or a product's name. */
   name(thing: Named): string;
   /** Today, Tomorrow, Yesterday, or the short day. */

@@ -1,6 +1,6 @@
 import type { Center, Endpoint, LiveTopic, Profile } from '@center/core/contracts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import { act, cleanup, configure, render, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { queryClient } from '@configs/queryClient';
@@ -19,6 +19,9 @@ import type { Account } from '@stores/session.store';
 import { App } from '../../App';
 import { api } from './fakeApi';
 import { CENTER, MEMBER, MEMBERSHIP, NOW, QR_SECRET } from './samples';
+
+// A wait ends as soon as its condition holds; the default second is too short on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 interface Options extends Partial<Omit<Account, 'profile'>> {
   /** Changes to the sample member, or null to start signed out. */

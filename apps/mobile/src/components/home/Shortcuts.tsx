@@ -30,10 +30,10 @@ export function Shortcuts(): ReactElement {
             testID={`shortcut-${route}`}
             disabled={disabled}
             onPress={() => navigate(route)}
-            className={`min-w-28 grow basis-2/5 items-center gap-1.5 rounded-2xl px-2 py-3.5 ${disabled ? 'bg-line' : ground}`}
+            className={`min-w-[7rem] grow basis-2/5 items-center gap-1.5 rounded-2xl px-2 py-3.5 ${disabled ? 'bg-line' : ground}`}
           >
             <Icon name={icon} size={28} color={ink} />
-            <Text weight="bold" color={ink} className="text-center">
+            <Text weight="bold" color={ink} numberOfLines={1} adjustsFontSizeToFit>
               {t(`home.shortcut.${route}`)}
             </Text>
           </Touchable>

@@ -66,7 +66,13 @@ export function LanguagePicker(): ReactElement {
             <View aria-hidden className="overflow-hidden rounded-md">
               <Image source={flag} style={FLAG_SIZE} />
             </View>
-            <Text variant="label" weight="bold" color={selected ? 'brand-ink' : 'ink'}>
+            <Text
+              variant="label"
+              weight="bold"
+              color={selected ? 'brand-ink' : 'ink'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {name}
             </Text>
             {selected && (
