@@ -69,7 +69,8 @@ test('a weekly repeat keeps the center’s wall time, from a browser in Tokyo', 
   const staff = await center.staff();
   const page = await open(staff, 'staff', { timezoneId: 'Asia/Tokyo' });
   await button(page, 'New class').click();
-  await fillClass(page, '2027-03-23', '19:00');
+  await fillClass(page, '23-3-2027', '19h');
+  await expect(field(page, 'Date')).toHaveValue('23/03/2027');
   await repeat(page, 2);
   await expect(shown(page, 'Every Tuesday at 19:00: 23 Mar – 30 Mar 2027')).toBeVisible();
   await button(page, 'Create 2 classes').click();
@@ -189,4 +190,21 @@ test('leaving the editor asks first, by either back button', async ({ center, op
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await expect(page).toHaveURL(/\/app\/staff$/);
+});
+
+test('the date and time can be picked, and read day first on a 24-hour clock in any browser', async ({
+  center,
+  open,
+}) => {
+  const page = await open(await center.staff(), 'staff/classes/new', { locale: 'en-US' });
+  await button(page, 'Create class').click();
+  await expect(shown(page, 'Choose one.')).toBeInViewport();
+
+  await field(page, 'Date').fill('31/2/2027');
+  await expect(shown(page, /Enter a date, day first/)).toBeVisible();
+  await page.getByLabel('Open the calendar').fill('2027-04-06');
+  await page.getByLabel('Choose from a list').selectOption('19:45');
+  await expect(field(page, 'Date')).toHaveValue('06/04/2027');
+  await expect(field(page, 'Start time')).toHaveValue('19:45');
+  await expect(shown(page, /Tuesday,? 6 April · 19:45/)).toBeVisible();
 });

@@ -125,7 +125,7 @@ test('a deletion request shows its due date and is completed', async ({ center, 
   const page = await open(staff, 'staff');
 
   await button(page, /Deletion requests.*1/).click();
-  await button(page, /Ana.*Due by 9 Apr.*2 days left/).click();
+  await button(page, /Ana.*Due by 9 Apr.*2 days/).click();
   await button(page, 'Complete').click();
   await button(dialog(page, 'Delete Ana for good?'), 'Delete their data').click();
 

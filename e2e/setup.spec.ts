@@ -41,6 +41,7 @@ test('a new discipline is offered in the editor, and closing its sheet asks firs
   await button(page, 'Products and disciplines').click();
   await button(page, 'Add a discipline').click();
   await name(page, { Spanish: 'Esgrima', Catalan: 'Esgrima', English: 'Fencing' });
+  await expect(dialog(page, 'Add a discipline')).toBeVisible();
   await page.keyboard.press('Escape');
   await button(page, 'Keep editing').click();
   await button(page, 'Save').click();

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { formatsFor, LOCALES } from '../src/language';
-import { parseTypedPrice } from '../src/rules';
+import { parseTypedPrice, parseTypedTime } from '../src/rules';
 
 test.each([
   ['49,90', 4990],
@@ -31,3 +31,21 @@ test('every price that the app shows can be typed back', () => {
     { seed: 1 },
   );
 });
+
+test.each([
+  ['19:30', '19:30'],
+  [' 19.30 h', '19:30'],
+  ['19h30', '19:30'],
+  ['19 30', '19:30'],
+  ['1930', '19:30'],
+  ['130', '01:30'],
+  ['9', '09:00'],
+  ['19', '19:00'],
+  ['7:30 PM', '19:30'],
+  ['12 a. m.', '00:00'],
+  ['12pm', '12:00'],
+])('%s is %s', (text, time) => expect(parseTypedTime(text)).toBe(time));
+
+test.each(['', '24:00', '19:60', '19:3', '1 9', '19 pm', 'noon', '-1'])('"%s" is no time', (text) =>
+  expect(parseTypedTime(text)).toBeNull(),
+);

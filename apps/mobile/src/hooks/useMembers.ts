@@ -8,6 +8,7 @@ import {
 
 import { membersService, type DeskSale, type MemberChanges } from '@services/members.service';
 
+import { usePagedList } from './usePagedList';
 import { useStaffWrite, type StaffWrite } from './useStaffWrite';
 import { usePagedList } from './usePagedList';
 
@@ -18,7 +19,7 @@ const memberKeys = {
   deletions: ['staff', 'deletions'] as const,
 };
 
-/** The member may be the one at the desk, and a roster may show them. */
+/** The member may be the very one who is working the desk. */
 function useMemberWrite<Input, Output>(
   write: (input: Input) => Promise<Output>,
 ): StaffWrite<Input, Output> {

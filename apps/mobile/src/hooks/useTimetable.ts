@@ -14,12 +14,12 @@ import { useStaffWrite, type StaffWrite } from './useStaffWrite';
 
 export type { ClassChanges };
 
-const timetableKeys = { roster: (id: string) => ['schedule', 'roster', id] as const };
+const timetableKeys = { roster: (id: string) => ['staff', 'roster', id] as const };
 
 function useClassWrite<Input, Output>(
   write: (input: Input) => Promise<Output>,
 ): StaffWrite<Input, Output> {
-  return useStaffWrite(write, ['schedule', 'bookings']);
+  return useStaffWrite(write, ['staff', 'schedule', 'bookings']);
 }
 
 export function useRoster(id: string): UseQueryResult<Roster> {

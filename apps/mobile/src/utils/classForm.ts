@@ -4,7 +4,7 @@ import { newClassInput } from '@center/core/contracts/timetable';
 import { z } from 'zod';
 
 const { shape } = newClassInput;
-const filled = z.string().min(1, 'required');
+const filled = z.string().min(1);
 
 /** The server's schema, with numbers as they are typed and the start as the pickers give it. */
 export const classFormSchema = newClassInput.omit({ starts_at: true }).extend({

@@ -14,6 +14,20 @@ export function parseTypedDate(text: string): LocalDate | null {
   return null;
 }
 
+const TIME = /^(\d{1,2}?)[:.,'’h]?([0-5]\d)?h?(?:([ap])\.?m\.?)?$/;
+
+/** `HH:mm` from `19:30`, `19.30`, `1930`, `19h` or `7:30 pm`. */
+export function parseTypedTime(text: string): string | null {
+  const squeezed = text
+    .toLowerCase()
+    .replace(/(\d)\s+(?=\d)/, '$1:')
+    .replace(/\s/g, '');
+  const [, hours, minutes = '00', half] = TIME.exec(squeezed) ?? [];
+  if (!hours || Number(hours) > (half ? 12 : 23)) return null;
+  const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
+  return `${String(hour).padStart(2, '0')}:${minutes}`;
+}
+
 /** Drops the spaces, dots, hyphens and brackets that people put in a number; `00` becomes `+`. */
 export function parseTypedPhone(text: string): string | null {
   const phone = text.replace(/[\s().-]/g, '').replace(/^00/, '+');

@@ -38,7 +38,8 @@ export function PurchasesCard({ purchases }: { purchases: Purchase[] }): ReactEl
           <ListRow
             key={id}
             title={title}
-            subtitle={`${format.date(created_at)} · ${t(`shop.method.${method}`)}`}
+            caption={format.date(created_at)}
+            subtitle={t(`shop.method.${method}`)}
             trailing={status === 'paid' ? refund : <PurchaseStatusPill status={status} />}
           />
         );

@@ -31,7 +31,7 @@ export function RefundDialog({ purchase, onClose }: Props): ReactElement {
     <ConfirmWrite
       destructive
       title={t('desk.refund.title', { product: format.name(purchase.product) })}
-      message={t('desk.refund.effect')}
+      message={t('desk.refund.effect', { date: format.date(purchase.created_at) })}
       confirmLabel={t('desk.refund.action')}
       done={t('desk.refund.done')}
       write={refund}

@@ -7,6 +7,7 @@ import { WallClockInput } from '@components/staff/WallClockInput';
 import { Card } from '@components/ui/Card';
 import { ErrorLine } from '@components/ui/ErrorLine';
 import { SwitchRow } from '@components/ui/SwitchRow';
+import { Text } from '@components/ui/Text';
 import { useCenter } from '@hooks/useCenter';
 import type { SaleTerms } from '@utils/saleTerms';
 
@@ -42,8 +43,12 @@ export function SaleDates({
           invalid={Boolean(obstacle)}
         />
       )}
-      {startsOn !== '' && <PlanDates period={period} />}
-      {obstacle && <ErrorLine message={t(`desk.sale.obstacle.${obstacle}`)} />}
+      {startsOn === '' ? (
+        <Text variant="small">{t('staff.editor.dateError')}</Text>
+      ) : (
+        <PlanDates period={period} />
+      )}
+      {obstacle && startsOn !== '' && <ErrorLine message={t(`desk.sale.obstacle.${obstacle}`)} />}
     </Card>
   );
 }

@@ -1,16 +1,13 @@
-import { accessStatus, inStartOrder, MINUTE, toMillis } from '@center/core';
+import { accessStatus, MINUTE } from '@center/core';
 import type { MemberFile } from '@center/core/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AccessPill } from '@components/access/AccessPill';
+import { PlanRows } from '@components/profile/PlanRows';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { InlineError } from '@components/ui/InlineError';
-import { ListRow } from '@components/ui/ListRow';
-import { SectionTitle } from '@components/ui/SectionTitle';
-import { Text } from '@components/ui/Text';
 import { useCenter } from '@hooks/useCenter';
 import { useFormat } from '@hooks/useFormat';
 import { useCheckInByHand } from '@hooks/useMembers';
@@ -19,7 +16,9 @@ import { navigate } from '@routes/navigation';
 import { nameOf } from '@utils/members';
 import { showToast } from '@utils/toast';
 
-/** Whether the member may come in today, on which plans, and the two things to do about it. */
+import { MemberRow } from './MemberRow';
+
+/** Who they are, what lets them in, and the two things that reception does most. */
 export function StandingCard({
   file: { profile, entitlements },
 }: {
@@ -30,10 +29,13 @@ export function StandingCard({
   const now = useNow(MINUTE);
   const status = accessStatus(entitlements, now, useCenter().time_zone);
   const checkIn = useCheckInByHand(profile.id);
-  const plans =
+  const ended =
     status.state === 'expired'
-      ? [status.entitlement]
-      : inStartOrder(entitlements).filter(({ valid_to }) => toMillis(valid_to) >= now);
+      ? t('access.plan.expired', {
+          plan: format.name(status.entitlement.product),
+          date: format.date(status.entitlement.valid_to),
+        })
+      : undefined;
 
   function letIn(): void {
     checkIn.mutate(undefined, {
@@ -43,17 +45,9 @@ export function StandingCard({
 
   return (
     <Card testID="plans">
-      <SectionTitle title={t('desk.file.plans')} trailing={<AccessPill state={status.state} />} />
-      {plans.map(({ id, kind, product, valid_from, valid_to }) => (
-        <ListRow
-          key={id}
-          icon={kind === 'day_pass' ? 'ticket' : 'ribbon'}
-          tone={status.state === 'expired' ? 'neutral' : 'brand'}
-          title={format.name(product)}
-          subtitle={format.dateRange(valid_from, valid_to)}
-        />
-      ))}
-      {!status.admits && <Text variant="small">{t('desk.file.notCovered')}</Text>}
+      <MemberRow member={profile} />
+      <View className="bg-line h-px" />
+      <PlanRows entitlements={entitlements} empty={ended ?? t('desk.file.noPlan')} />
       <InlineError error={checkIn.error} />
       <View className="flex-row flex-wrap gap-2">
         {status.admits && (

@@ -1,4 +1,3 @@
-import { DELETION_DUE_DAYS, shiftDays } from '@center/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import { useCenter } from '@hooks/useCenter';
 import { useDeletionRequest } from '@hooks/useDeletionRequest';
 import { useFormat } from '@hooks/useFormat';
 import { useMe } from '@hooks/useMe';
+import { deletionDueOn } from '@utils/members';
 
 export function DeletionRequest(): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function DeletionRequest(): ReactElement {
   const [isAsking, setAsking] = useState(false);
 
   if (requestedAt) {
-    const date = format.date(shiftDays(requestedAt, DELETION_DUE_DAYS, zone));
+    const date = format.date(deletionDueOn(requestedAt, zone));
     return (
       <>
         <Banner icon="trash" message={t('profile.deletion.requested', { date })} />

@@ -1,8 +1,10 @@
 import type { Profile } from '@center/core/contracts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { MemberSearch } from '@components/members/MemberSearch';
+import { SubmitBar } from '@components/staff/SubmitBar';
 import { Banner } from '@components/ui/Banner';
 import { Sheet } from '@components/ui/Sheet';
 import { useErrorText } from '@hooks/useErrorText';
@@ -16,7 +18,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function AddMemberSheet({ classId, onClose }: Props): ReactElement {
+function AddMemberSheet({ classId, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const add = useAddToClass(classId);
@@ -49,7 +51,26 @@ export function AddMemberSheet({ classId, onClose }: Props): ReactElement {
   );
   return (
     <Sheet visible title={t('staff.roster.add')} onClose={onClose} footer={refusal}>
-      <MemberSearch onPick={pick} />
+      {/* A steady height, so that the field stays put as the results change. */}
+      <View className="min-h-96 gap-3">
+        <MemberSearch onPick={pick} />
+      </View>
     </Sheet>
+  );
+}
+
+export function AddMember({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <SubmitBar
+        variant="secondary"
+        icon="person-add"
+        label={t('staff.roster.add')}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <AddMemberSheet classId={classId} onClose={() => setOpen(false)} />}
+    </>
   );
 }

@@ -42,7 +42,7 @@ export function RosterEntrySheet({ entry, onClose }: Props): ReactElement {
       <ListRow
         icon="medkit"
         tone="danger"
-        caption={t('desk.file.emergencyContact')}
+        caption={t('profile.emergencyContact')}
         title={entry.member.emergency_contact ?? t('staff.roster.noContact')}
       />
       <ListRow

@@ -3,14 +3,12 @@ import type { Roster, RosterEntry } from '@center/core/contracts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Pill } from '@components/ui/Pill';
 import { SectionTitle } from '@components/ui/SectionTitle';
 import { Text } from '@components/ui/Text';
 import { useNow } from '@hooks/useNow';
 
-import { AddMemberSheet } from './AddMemberSheet';
 import { RosterEntrySheet } from './RosterEntrySheet';
 import { RosterRow } from './RosterRow';
 
@@ -18,7 +16,6 @@ export function RosterLists({ roster }: { roster: Roster }): ReactElement {
   const { t } = useTranslation();
   const now = useNow(MINUTE);
   const [opened, setOpened] = useState<RosterEntry>();
-  const [isAdding, setAdding] = useState(false);
   const { session, attendees, waitlist } = roster;
   const takesAttendance = hasStarted(session, now + ENTRY_BEFORE_START_MS);
   const here = attendees.filter(({ status }) => status === 'attended').length;
@@ -47,12 +44,6 @@ export function RosterLists({ roster }: { roster: Roster }): ReactElement {
           {taken > 0 ? note : t('booking.attendees.none')}
         </Text>
         {attendees.map(rowOf)}
-        <Button
-          variant="secondary"
-          icon="person-add"
-          label={t('staff.roster.add')}
-          onPress={() => setAdding(true)}
-        />
       </Card>
       {waitlist.length > 0 && (
         <Card testID="waitlist">
@@ -61,7 +52,6 @@ export function RosterLists({ roster }: { roster: Roster }): ReactElement {
         </Card>
       )}
       {opened && <RosterEntrySheet entry={opened} onClose={() => setOpened(undefined)} />}
-      {isAdding && <AddMemberSheet classId={session.id} onClose={() => setAdding(false)} />}
     </>
   );
 }

@@ -21,7 +21,6 @@ interface Props {
 export function RosterRow({ entry, takesAttendance, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { member, status, waitlist_pos } = entry;
-  const contact = member.emergency_contact;
 
   return (
     <View className="flex-row items-center gap-1">
@@ -36,9 +35,12 @@ export function RosterRow({ entry, takesAttendance, onPress }: Props): ReactElem
               <StandingPill standing={status} position={waitlist_pos} />
             )}
           </View>
-          <Text variant="caption">
-            {contact ? t('staff.roster.contact', { contact }) : t('staff.roster.noContact')}
-          </Text>
+          <View className="flex-row items-center gap-1.5">
+            <Icon name="medkit" size={12} color="muted" />
+            <Text variant="caption" className="flex-1">
+              {member.emergency_contact ?? t('staff.roster.noContact')}
+            </Text>
+          </View>
         </View>
         {!takesAttendance && <Icon name="chevron-forward" color="muted" />}
       </Touchable>

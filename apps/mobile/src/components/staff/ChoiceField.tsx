@@ -22,10 +22,13 @@ export function ChoiceField<Values extends FieldValues, Output>({
   options,
 }: Props<Values, Output>): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <Labelled label={label} error={fieldState.error && t('staff.chooseOne')}>
-      <ChipGroup label={label} options={options} value={field.value} onChange={field.onChange} />
+    <Labelled ref={ref} label={label} error={fieldState.error && t('staff.chooseOne')}>
+      <ChipGroup label={label} options={options} value={value} onChange={onChange} />
     </Labelled>
   );
 }

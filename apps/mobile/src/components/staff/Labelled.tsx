@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { ErrorLine } from '@components/ui/ErrorLine';
@@ -10,12 +10,18 @@ interface Props {
   error?: string;
   className?: string;
   children: ReactNode;
+  /** Lets a form move the focus here, which brings the error into view. */
+  ref?: Ref<View>;
 }
 
 /** Gives a picker or a group of choices the label and the error that a `Field` has. */
-export function Labelled({ label, error, className = '', children }: Props): ReactElement {
+export function Labelled({ label, error, className = '', children, ref }: Props): ReactElement {
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View
+      ref={ref}
+      tabIndex={ref ? -1 : undefined}
+      className={`web:!shadow-none web:!outline-none gap-1.5 ${className}`}
+    >
       <Text variant="label" aria-hidden>
         {label}
       </Text>

@@ -83,19 +83,18 @@ export function ClassForm({
   return (
     <Screen header={header} footer={footer}>
       <Card>
+        <ChoiceField
+          control={control}
+          name="discipline_id"
+          label={t('schedule.discipline')}
+          options={(disciplines.data ?? []).map((one) => ({
+            value: one.id,
+            label: format.name(one),
+            dot: one.color,
+          }))}
+        />
         <QueryView query={disciplines} skeleton={<Skeleton className="h-24 rounded-2xl" />}>
-          {(all) => (
-            <ChoiceField
-              control={control}
-              name="discipline_id"
-              label={t('schedule.discipline')}
-              options={all.map((one) => ({
-                value: one.id,
-                label: format.name(one),
-                dot: one.color,
-              }))}
-            />
-          )}
+          {() => null}
         </QueryView>
       </Card>
       <Card>

@@ -10,7 +10,6 @@ import { Banner } from '@components/ui/Banner';
 import { ErrorLine } from '@components/ui/ErrorLine';
 import { FormField } from '@components/ui/FormField';
 import { Text } from '@components/ui/Text';
-import { useErrorText } from '@hooks/useErrorText';
 import { useFormat } from '@hooks/useFormat';
 import {
   weeklyDays,
@@ -31,7 +30,6 @@ interface Props {
 export function StartFields({ control, problem, canMove, canRepeat }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const day = useController({ control, name: 'day' });
   const time = useController({ control, name: 'time' });
   const weeks = useController({ control, name: 'repeat_weeks' }).field;
@@ -49,7 +47,7 @@ export function StartFields({ control, problem, canMove, canRepeat }: Props): Re
           <Labelled
             key={mode}
             label={t(`staff.editor.${mode}`)}
-            error={error && errorText(error.message)}
+            error={error && t(`staff.editor.${mode}Error`)}
             className={`grow ${width}`}
           >
             <WallClockInput

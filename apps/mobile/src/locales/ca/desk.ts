@@ -12,11 +12,7 @@ export const desk: Translation<typeof source> = {
   },
   file: {
     title: 'Fitxa de membre',
-    phone: 'Telèfon',
-    birthDate: 'Data de naixement',
-    emergencyContact: 'Contacte d’emergència',
-    plans: 'Accés',
-    notCovered: 'Avui no té accés. Ven-li un passi o un abonament perquè pugui entrar.',
+    noPlan: 'Sense passi ni abonament. Ven-n’hi un perquè pugui entrar.',
     checkIn: 'Dona entrada',
     checkedIn: 'Entrada registrada: {{name}}',
     purchases: 'Compres',
@@ -39,7 +35,7 @@ export const desk: Translation<typeof source> = {
     action: 'Reemborsa',
     title: 'Vols reemborsar «{{product}}»?',
     effect:
-      'L’accés que donava s’acaba ara. Els abonaments següents s’avancen, les reserves sense cobertura es cancel·len i el membre rep un avís.',
+      'Compra del {{date}}. L’accés que encara doni s’acaba ara: els abonaments següents s’avancen i les reserves sense cobertura es cancel·len. El membre rep un avís.',
     money: {
       desk: 'L’app no mou diners: torna els {{price}} a recepció ({{method}}).',
       store:
@@ -103,8 +99,8 @@ export const desk: Translation<typeof source> = {
     title: 'Sol·licituds d’eliminació',
     due: 'Termini: {{date}}',
     daysLeft_zero: 'Venç avui',
-    daysLeft_one: 'Queda {{count}} dia',
-    daysLeft_other: 'Queden {{count}} dies',
+    daysLeft_one: '{{count}} dia',
+    daysLeft_other: '{{count}} dies',
     overdue: 'Fora de termini',
     notice: 'Ha demanat que s’eliminin les seves dades. Hi ha temps fins al {{date}}.',
     complete: 'Completa',
@@ -161,7 +157,6 @@ export const desk: Translation<typeof source> = {
       'Introdueix-la ara al lector de la porta. Quan surtis d’aquesta pantalla no es podrà tornar a veure.',
     copy: 'Copia la clau',
     copied: 'Clau copiada',
-    added: 'Afegida el {{date}}',
     revoke: 'Revoca',
     revokeTitle: 'Vols revocar la clau de «{{door}}»?',
     revokeHint:

@@ -9,7 +9,7 @@ export const staff: Translation<typeof source> = {
   taken: '{{taken}}/{{capacity}} ocupades',
   waiting: '{{number}} en espera',
   hub: {
-    sell: 'Ven',
+    sell: 'Venda',
     classesOf: 'Classes · {{day}}',
     previousDay: 'Dia anterior',
     nextDay: 'Dia següent',
@@ -28,13 +28,15 @@ export const staff: Translation<typeof source> = {
     capacity: 'Places',
     level: 'Nivell',
     description: 'Descripció (opcional)',
-    checkFields: 'Revisa els camps marcats en vermell',
+    checkFields: 'Hi ha camps per revisar',
     create_one: 'Crea la classe',
     create_other: 'Crea {{count}} classes',
     created_one: 'Classe creada',
     created_other: '{{count}} classes creades',
     tellsMembers:
       'Els membres conserven la plaça i reben un avís si canvia la disciplina, l’horari, la sala o qui entrena.',
+    dateError: 'Escriu una data, com ara 25/3/2027.',
+    timeError: 'Escriu una hora, com ara 19:30.',
   },
   scope: {
     title: 'Quines classes?',
@@ -69,7 +71,6 @@ export const staff: Translation<typeof source> = {
     title: 'Llista de classe',
     here: 'Presents: {{here}} de {{taken}}',
     attended: 'Hi ha assistit: {{name}}',
-    contact: 'Emergències: {{contact}}',
     noContact: 'Sense contacte d’emergència',
     waitlist: 'Llista d’espera',
     add: 'Afegeix un membre',
@@ -83,7 +84,7 @@ export const staff: Translation<typeof source> = {
     removed: '{{name}} ja no és a la classe',
   },
   announce: {
-    title: 'Anuncia',
+    title: 'Anunci',
     about: 'Arriba com a notificació i queda a la safata',
     audience: 'Per a',
     everyone: 'Tot el centre',
@@ -102,5 +103,9 @@ export const staff: Translation<typeof source> = {
     sent_zero: 'No hi havia ningú a qui enviar-lo',
     sent_one: 'Enviat a {{count}} persona',
     sent_other: 'Enviat a {{count}} persones',
+  },
+  picker: {
+    date: 'Obre el calendari',
+    time: 'Tria d’una llista',
   },
 };

@@ -9,11 +9,7 @@ export const desk = {
   },
   file: {
     title: 'Member’s file',
-    phone: 'Phone',
-    birthDate: 'Date of birth',
-    emergencyContact: 'Emergency contact',
-    plans: 'Access',
-    notCovered: 'Nothing covers today. Sell a pass or a membership to let them in.',
+    noPlan: 'No pass or membership. Sell one to let them in.',
     checkIn: 'Check in',
     checkedIn: '{{name}} is checked in',
     purchases: 'Purchases',
@@ -36,7 +32,7 @@ export const desk = {
     action: 'Refund',
     title: 'Refund “{{product}}”?',
     effect:
-      'Its access ends now. Queued memberships move forward, bookings left uncovered are cancelled, and the member is told.',
+      'Bought on {{date}}. Any access it still gives ends now: queued memberships move forward and bookings left uncovered are cancelled. The member is told.',
     money: {
       desk: 'The app moves no money: give back the {{price}} at the desk ({{method}}).',
       store:
@@ -99,8 +95,8 @@ export const desk = {
     title: 'Deletion requests',
     due: 'Due by {{date}}',
     daysLeft_zero: 'Due today',
-    daysLeft_one: '{{count}} day left',
-    daysLeft_other: '{{count}} days left',
+    daysLeft_one: '{{count}} day',
+    daysLeft_other: '{{count}} days',
     overdue: 'Overdue',
     notice: 'They asked for their data to be deleted. It is due by {{date}}.',
     complete: 'Complete',
@@ -157,7 +153,6 @@ export const desk = {
       'Enter it in the door’s reader now. Once you leave this screen, it can’t be shown again.',
     copy: 'Copy key',
     copied: 'Key copied',
-    added: 'Added on {{date}}',
     revoke: 'Revoke',
     revokeTitle: 'Revoke the key of “{{door}}”?',
     revokeHint: 'Its reader stops letting people in at once. To get a new key, add the door again.',

@@ -25,13 +25,15 @@ export const staff = {
     capacity: 'Capacity',
     level: 'Level',
     description: 'Description (optional)',
-    checkFields: 'Check the fields marked in red',
+    checkFields: 'Some fields need a look',
     create_one: 'Create class',
     create_other: 'Create {{count}} classes',
     created_one: 'Class created',
     created_other: '{{count}} classes created',
     tellsMembers:
       'Members keep their places, and are told if the discipline, time, room or coach changes.',
+    dateError: 'Enter a date, day first, such as 25/3/2027.',
+    timeError: 'Enter a time, such as 19:30.',
   },
   scope: {
     title: 'Which classes?',
@@ -66,7 +68,6 @@ export const staff = {
     title: 'Roster',
     here: '{{here}} of {{taken}} here',
     attended: 'Attended: {{name}}',
-    contact: 'Emergency: {{contact}}',
     noContact: 'No emergency contact',
     waitlist: 'Waitlist',
     add: 'Add a member',
@@ -99,5 +100,9 @@ export const staff = {
     sent_zero: 'There was nobody to send it to',
     sent_one: 'Sent to {{count}} person',
     sent_other: 'Sent to {{count}} people',
+  },
+  picker: {
+    date: 'Open the calendar',
+    time: 'Choose from a list',
   },
 } as const;

@@ -12,11 +12,7 @@ export const desk: Translation<typeof source> = {
   },
   file: {
     title: 'Ficha de miembro',
-    phone: 'Teléfono',
-    birthDate: 'Fecha de nacimiento',
-    emergencyContact: 'Contacto de emergencia',
-    plans: 'Acceso',
-    notCovered: 'Hoy no tiene acceso. Véndele un pase o un abono para que pueda entrar.',
+    noPlan: 'Sin pase ni abono. Véndele uno para que pueda entrar.',
     checkIn: 'Dar entrada',
     checkedIn: 'Entrada registrada: {{name}}',
     purchases: 'Compras',
@@ -39,7 +35,7 @@ export const desk: Translation<typeof source> = {
     action: 'Reembolsar',
     title: '¿Reembolsar «{{product}}»?',
     effect:
-      'El acceso que daba termina ahora. Los abonos siguientes se adelantan, las reservas sin cobertura se cancelan y el miembro recibe un aviso.',
+      'Compra del {{date}}. El acceso que aún dé termina ahora: los abonos siguientes se adelantan y las reservas sin cobertura se cancelan. El miembro recibe un aviso.',
     money: {
       desk: 'La app no mueve dinero: devuelve los {{price}} en recepción ({{method}}).',
       store:
@@ -103,8 +99,8 @@ export const desk: Translation<typeof source> = {
     title: 'Solicitudes de eliminación',
     due: 'Plazo: {{date}}',
     daysLeft_zero: 'Vence hoy',
-    daysLeft_one: 'Queda {{count}} día',
-    daysLeft_other: 'Quedan {{count}} días',
+    daysLeft_one: '{{count}} día',
+    daysLeft_other: '{{count}} días',
     overdue: 'Fuera de plazo',
     notice: 'Ha pedido que se eliminen sus datos. Hay de plazo hasta el {{date}}.',
     complete: 'Completar',
@@ -161,7 +157,6 @@ export const desk: Translation<typeof source> = {
       'Introdúcela ahora en el lector de la puerta. Cuando salgas de esta pantalla no se podrá volver a ver.',
     copy: 'Copiar la clave',
     copied: 'Clave copiada',
-    added: 'Añadida el {{date}}',
     revoke: 'Revocar',
     revokeTitle: '¿Revocar la clave de «{{door}}»?',
     revokeHint:

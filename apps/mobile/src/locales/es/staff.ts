@@ -28,13 +28,15 @@ export const staff: Translation<typeof source> = {
     capacity: 'Plazas',
     level: 'Nivel',
     description: 'Descripción (opcional)',
-    checkFields: 'Revisa los campos marcados en rojo',
+    checkFields: 'Hay campos por revisar',
     create_one: 'Crear la clase',
     create_other: 'Crear {{count}} clases',
     created_one: 'Clase creada',
     created_other: '{{count}} clases creadas',
     tellsMembers:
       'Los miembros conservan su plaza y reciben un aviso si cambia la disciplina, el horario, la sala o quién entrena.',
+    dateError: 'Escribe una fecha, como 25/3/2027.',
+    timeError: 'Escribe una hora, como 19:30.',
   },
   scope: {
     title: '¿Qué clases?',
@@ -70,7 +72,6 @@ export const staff: Translation<typeof source> = {
     title: 'Lista de clase',
     here: 'Presentes: {{here}} de {{taken}}',
     attended: 'Ha asistido: {{name}}',
-    contact: 'Emergencias: {{contact}}',
     noContact: 'Sin contacto de emergencia',
     waitlist: 'Lista de espera',
     add: 'Añadir a un miembro',
@@ -84,7 +85,7 @@ export const staff: Translation<typeof source> = {
     removed: '{{name}} ya no está en la clase',
   },
   announce: {
-    title: 'Anunciar',
+    title: 'Anuncio',
     about: 'Llega como notificación y queda en la bandeja',
     audience: 'Para',
     everyone: 'Todo el centro',
@@ -103,5 +104,9 @@ export const staff: Translation<typeof source> = {
     sent_zero: 'No había nadie a quien enviarlo',
     sent_one: 'Enviado a {{count}} persona',
     sent_other: 'Enviado a {{count}} personas',
+  },
+  picker: {
+    date: 'Abrir el calendario',
+    time: 'Elegir de una lista',
   },
 };

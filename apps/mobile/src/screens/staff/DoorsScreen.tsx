@@ -49,7 +49,7 @@ export function DoorsScreen(): ReactElement {
                 icon="key"
                 tone="info"
                 title={id}
-                subtitle={t('desk.doors.added', { date: format.date(created_at) })}
+                subtitle={format.date(created_at)}
                 trailing={
                   <Button
                     compact

@@ -2,14 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountCard } from '@components/members/AccountCard';
-import { ContactCard } from '@components/members/ContactCard';
 import { DeletionNotice } from '@components/members/DeletionNotice';
 import { PurchasesCard } from '@components/members/PurchasesCard';
 import { StandingCard } from '@components/members/StandingCard';
+import { PersonalRows } from '@components/profile/PersonalRows';
 import { StaffOffline } from '@components/staff/StaffOffline';
+import { Card } from '@components/ui/Card';
 import { DetailHeader } from '@components/ui/DetailHeader';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
+import { SectionTitle } from '@components/ui/SectionTitle';
 import { useMemberFile } from '@hooks/useMembers';
 import type { ScreenProps } from '@routes/defineScreen';
 
@@ -28,9 +30,12 @@ export function MemberFileScreen({ route }: ScreenProps<{ id: string }>): ReactE
           <>
             <StaffOffline />
             <DeletionNotice profile={file.profile} />
-            <ContactCard profile={file.profile} />
             <StandingCard file={file} />
             {file.purchases.length > 0 && <PurchasesCard purchases={file.purchases} />}
+            <Card>
+              <SectionTitle title={t('profile.details')} />
+              <PersonalRows profile={file.profile} />
+            </Card>
             <AccountCard profile={file.profile} />
           </>
         )}

@@ -2,9 +2,9 @@ import { classEnd } from '@center/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddMember } from '@components/roster/AddMember';
 import { ClassActions } from '@components/roster/ClassActions';
 import { RosterLists } from '@components/roster/RosterLists';
-import { StaffOffline } from '@components/staff/StaffOffline';
 import { DetailHeader } from '@components/ui/DetailHeader';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
@@ -30,11 +30,14 @@ export function RosterScreen({ route }: ScreenProps<{ id: string }>): ReactEleme
     />
   );
   return (
-    <Screen header={header} onRefresh={query.refetch}>
+    <Screen
+      header={header}
+      footer={session?.status === 'scheduled' && <AddMember classId={session.id} />}
+      onRefresh={query.refetch}
+    >
       <QueryView query={query}>
         {(roster) => (
           <>
-            <StaffOffline />
             <ClassActions roster={roster} />
             {roster.session.status === 'scheduled' && <RosterLists roster={roster} />}
           </>

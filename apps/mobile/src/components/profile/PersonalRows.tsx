@@ -1,0 +1,31 @@
+import type { Profile } from '@center/core/contracts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@components/ui/ListRow';
+import { useFormat } from '@hooks/useFormat';
+
+export function PersonalRows({ profile }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { birth_date, phone, emergency_contact } = profile;
+  const notSet = t('profile.notSet');
+
+  return (
+    <>
+      <ListRow
+        icon="gift"
+        tone="accent"
+        caption={t('profile.birthDate')}
+        title={birth_date ? format.date(birth_date) : notSet}
+      />
+      <ListRow icon="call" tone="info" caption={t('profile.phone')} title={phone ?? notSet} />
+      <ListRow
+        icon="medkit"
+        tone="danger"
+        caption={t('profile.emergencyContact')}
+        title={emergency_contact ?? notSet}
+      />
+    </>
+  );
+}
