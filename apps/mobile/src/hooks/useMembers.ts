@@ -10,7 +10,6 @@ import { membersService, type DeskSale, type MemberChanges } from '@services/mem
 
 import { usePagedList } from './usePagedList';
 import { useStaffWrite, type StaffWrite } from './useStaffWrite';
-import { usePagedList } from './usePagedList';
 
 const memberKeys = {
   search: (text: string) => ['staff', 'search', text] as const,
