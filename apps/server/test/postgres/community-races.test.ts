@@ -50,3 +50,18 @@ test('two staff members who step down at once leave one', async () => {
     await setRole(both[statuses.indexOf(409)], both[statuses.indexOf(200)], 'staff');
   }
 });
+
+test('a member is deleted cleanly while others comment on their post', async () => {
+  const readers = await Promise.all([1, 2, 3].map(() => center.member()));
+  for (let round = 0; round < ROUNDS; round++) {
+    const ana = await center.member();
+    const { id } = await ana.call('POST /posts', { text: 'Bye' });
+    async function commentUntilRefused(reader) {
+      const { status } = await reader.request(`POST /posts/${id}/comments`, { text: 'Bye' });
+      return status === 200 ? commentUntilRefused(reader) : status;
+    }
+    const refusals = Promise.all(readers.map(commentUntilRefused));
+    await center.staff.call(`DELETE /staff/members/${ana.id}`);
+    expect(await refusals).toEqual([404, 404, 404]);
+  }
+});

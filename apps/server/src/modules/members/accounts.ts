@@ -3,13 +3,14 @@ import { and, eq, ne } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { isDuplicate } from '../../db/failures';
-import { bookings, profiles, wrongTries } from '../../db/schema';
+import { bookings, posts, profiles, wrongTries } from '../../db/schema';
 import type { Db } from '../../db/store';
 import { Refusal } from '../../refusal';
 import { endPendingCodes } from '../auth/codes';
 import { resetAccess } from '../auth/signIns';
 import { type PlacesUnit, transactPlaces } from '../bookings/places';
 import { cancelBookings } from '../bookings/waitlist';
+import { lockPhotosOf } from '../media/ownership';
 import { profileById, type ProfileRow } from '../profile/service';
 
 /** Under the places lock, two staff members cannot remove each other at once. */
@@ -57,13 +58,16 @@ export function changeMember(
 }
 
 /** The foreign keys remove what the member owned, and cut their purchases loose. */
-export function deleteMember(ctx: Context, id: string): Promise<void> {
+export function eraseMember(ctx: Context, id: string): Promise<void> {
   return transactPlaces(ctx, async (unit) => {
     const member = await profileById(unit.tx, id);
     await requireOtherStaff(unit, member);
     await forgetAddress(unit.tx, member.email);
     // Past ones too: that takes the member's face off the cards of those classes.
     await cancelBookings(unit, eq(bookings.profile_id, id));
+    // Posts before the profile, the order in which a comment and its notification lock them.
+    await lockPhotosOf(unit.tx, id);
+    await unit.tx.delete(posts).where(eq(posts.profile_id, id));
     await unit.tx.delete(profiles).where(eq(profiles.id, id));
     unit.signal(id, 'profile', 'access');
     unit.signal('staff', 'staff');

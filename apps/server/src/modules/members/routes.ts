@@ -4,7 +4,7 @@ import { profiles } from '../../db/schema';
 import type { Routes } from '../../plugins/route';
 import { transact } from '../../unit';
 import { resetAccess } from '../auth/signIns';
-import { changeMember, deleteMember } from './accounts';
+import { changeMember, eraseMember } from './accounts';
 import { findMembers, memberFile } from './directory';
 
 export const memberRoutes: Routes = (route, ctx) => {
@@ -22,5 +22,5 @@ export const memberRoutes: Routes = (route, ctx) => {
       .where(isNotNull(profiles.deletion_requested_at))
       .orderBy(profiles.deletion_requested_at),
   }));
-  route('DELETE /staff/members/:id', ({ params }) => deleteMember(ctx, params.id));
+  route('DELETE /staff/members/:id', ({ params }) => eraseMember(ctx, params.id));
 };
