@@ -127,7 +127,7 @@ test('a double tap books once', async ({ center, open }) => {
 
   await button(page, 'Book').dblclick();
 
-  await expect(page.getByText('19/20 free')).toBeVisible();
+  await expect(shown(page, '19/20 free')).toBeVisible();
   expect((await anna.call('GET /bookings')).items).toMatchObject([{ status: 'booked' }]);
 });
 

@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { Animated, Easing, type GestureResponderEvent, type ViewProps } from 'react-native';
 
 /** Towards the page before, or the one after. */
-export type Direction = -1 | 1;
+type Direction = -1 | 1;
 
 const SLOP = 12;
 const TURN_DISTANCE = 56;

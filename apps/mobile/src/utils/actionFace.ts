@@ -9,7 +9,7 @@ import type { Tone } from '@constants/theme';
 import { hasEnded } from './standing';
 
 /** How Class Detail words the one action that core's rule allows. */
-export interface ActionFace {
+interface ActionFace {
   status?: { text: string; icon: IconName; tone: Tone };
   button?: { label: string; danger?: boolean; disabled?: boolean };
   note?: string;

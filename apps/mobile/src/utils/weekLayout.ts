@@ -26,7 +26,7 @@ export interface GridBlock<Class> {
   height: number;
 }
 
-export interface WeekLayout<Class> {
+interface WeekLayout<Class> {
   rows: GridRow[];
   /** By day, then by time: the order in which they are read out. */
   blocks: GridBlock<Class>[];
