@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 
 import { MINUTE } from '@center/core';
 import { expect, onTestFinished, test } from 'vitest';
+import WebSocket from 'ws';
 
 import { DEMO } from '../../src/demo/accounts';
 import { runCli, spawnCli } from '../support/cli';
@@ -91,8 +93,13 @@ test('a door is added once', async () => {
   });
 });
 
-test('SIGTERM lets a request under way finish', async () => {
-  const { server, anonymous } = await openProductionCenter();
+test('SIGTERM lets a request under way finish, and waits for no silent connection', async () => {
+  const { server, anonymous, staff } = await openProductionCenter();
+  await once(connect(server.port, '127.0.0.1'), 'connect');
+  const phone = new WebSocket(`ws://127.0.0.1:${server.port}/live`, ['bearer', staff.token]);
+  await once(phone, 'open');
+  phone.pause();
+  onTestFinished(() => phone.terminate());
   const headers = { 'content-type': 'application/json', expect: '100-continue' };
   const slow = request(`${server.url}/auth/code`, { method: 'POST', headers });
   await once(slow, 'continue');
