@@ -37,7 +37,8 @@ test('the manifest is complete and its icons are served', async ({ page }) => {
 
   expect(errors).toEqual([]);
   const manifest = JSON.parse(data ?? '');
-  expect(manifest).toMatchObject({ display: 'standalone', start_url: '/app/' });
+  const { name } = await (await page.request.get('/center')).json();
+  expect(manifest).toMatchObject({ name, display: 'standalone', start_url: '/app/' });
   for (const { src } of manifest.icons) {
     await expect(await page.request.get(new URL(src, url).href)).toBeOK();
   }

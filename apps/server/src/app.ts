@@ -52,7 +52,7 @@ export async function buildApp(ctx: Context, options: AppOptions): Promise<Fasti
     options: { maxPayload: 1024, handleProtocols: () => 'bearer' },
   });
   await serveApiDocs(app);
-  if (options.webFolder) await serveWebApp(app, options.webFolder);
+  if (options.webFolder) await serveWebApp(app, options.webFolder, ctx.center.name);
 
   await app.register(async (api) => {
     requireSignIn(api, ctx);
