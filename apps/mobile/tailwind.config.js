@@ -18,10 +18,13 @@ module.exports = {
   darkMode: 'class',
   theme: {
     colors,
-    fontFamily: { sans: ['Inter', 'system-ui', 'sans-serif'] },
     spacing: inPixels(defaults.spacing),
     borderRadius: inPixels(defaults.borderRadius),
-    // A basis says how much room text needs before its row wraps, so it grows with the text.
-    extend: { flexBasis: defaults.spacing },
+    extend: {
+      // Anywhere but here, NativeWind's preset puts the system font back on phones.
+      fontFamily: { sans: ['Inter', 'system-ui', 'sans-serif'] },
+      // A basis says how much room text needs before its row wraps, so it grows with the text.
+      flexBasis: defaults.spacing,
+    },
   },
 };
