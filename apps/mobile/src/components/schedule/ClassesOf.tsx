@@ -1,4 +1,4 @@
-import { localDate, weekStart, type LocalDate } from '@center/core';
+import { addDays, localDate, weekStart, type LocalDate } from '@center/core';
 import type { ScheduledClass } from '@center/core/contracts';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -65,21 +65,16 @@ export function ClassesOf({
         />
       );
     }
-    const next = sessions?.map((one) => localDate(one.starts_at, zone)).find((day) => day > date);
-    return (
-      <EmptyState
-        icon="cafe"
-        title={t(view === 'day' ? 'schedule.emptyDay' : 'schedule.emptyWeek')}
-        action={
-          next
-            ? {
-                label: t('schedule.goToDay', { day: format.weekday(next) }),
-                onPress: () => onSelectDay(next),
-              }
-            : undefined
-        }
-      />
-    );
+    if (view === 'week') return <EmptyState icon="cafe" title={t('schedule.emptyWeek')} />;
+
+    const next =
+      sessions?.map((one) => localDate(one.starts_at, zone)).find((day) => day > date) ??
+      addDays(weekStart(date), 7);
+    const action = {
+      label: t('schedule.goToDay', { day: format.weekday(next) }),
+      onPress: () => onSelectDay(next),
+    };
+    return <EmptyState icon="cafe" title={t('schedule.emptyDay')} action={action} />;
   }
 
   if (!sessions && !online) {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@components/ui/Banner';
 import { useFormat } from '@hooks/useFormat';
 import { useOnline } from '@hooks/useOnline';
+import { useClockStore } from '@stores/clock.store';
 
 interface Props {
   query: { dataUpdatedAt: number; isError: boolean };
@@ -14,11 +15,12 @@ export function LastUpdated({ query: { dataUpdatedAt, isError } }: Props): React
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
+  const updatedAt = dataUpdatedAt + useClockStore((clock) => clock.offset ?? 0);
   if (dataUpdatedAt === 0 || (online && !isError)) return null;
 
   const age = t('schedule.lastUpdated', {
-    day: format.shortDate(dataUpdatedAt),
-    time: format.time(dataUpdatedAt),
+    day: format.shortDate(updatedAt),
+    time: format.time(updatedAt),
   });
   return (
     <Banner icon="cloud-offline" message={online ? age : `${t('booking.note.offline')} ${age}`} />

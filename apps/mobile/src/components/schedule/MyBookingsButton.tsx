@@ -15,14 +15,14 @@ export function MyBookingsButton(): ReactElement {
     <Touchable
       aria-label={number ? t('booking.mine.titleWithCount', { number }) : t('booking.mine.title')}
       onPress={() => navigate('MyBookings')}
-      className="bg-brand-deep min-w-11 flex-row items-center justify-center gap-1.5 rounded-2xl px-3"
+      className="bg-brand-soft min-w-11 flex-row items-center justify-center gap-1.5 rounded-2xl px-3"
     >
-      <Icon name="bookmark" size={18} color="white" />
-      <Text variant="label" color="white" className="hidden sm:flex">
+      <Icon name="bookmark" size={18} color="brand-ink" />
+      <Text variant="label" color="brand-ink" className="hidden sm:flex">
         {t('booking.mine.title')}
       </Text>
       {number ? (
-        <Text variant="label" color="white">
+        <Text variant="label" color="brand-ink">
           {number}
         </Text>
       ) : null}
