@@ -1,5 +1,8 @@
 // The demo server and the app's bundler, each reloading as its files change.
 import concurrently from 'concurrently';
+import { say } from './npm.js';
+
+say('Open the app at http://localhost:8081. In development, port 3000 serves only the API.');
 
 const { result } = concurrently(
   [
