@@ -1,7 +1,7 @@
 import type { ClassSession } from '@center/core/contracts';
 import type { Page } from '@playwright/test';
 import type { Center, Person } from './support/center';
-import { button, choice, dialog, field } from './support/controls';
+import { button, choice, dialog, field, pressAndLoseReply } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { shown } from './support/page';
 
@@ -62,7 +62,7 @@ test('Acceptance check 7: Staff cancels a session', async ({ center, open }) => 
   }
 });
 
-test('a weekly repeat keeps the center’s wall time, from a browser in Tokyo', async ({
+test('a weekly repeat keeps the center’s wall time from Tokyo, and a retry adds nothing', async ({
   center,
   open,
 }) => {
@@ -73,6 +73,7 @@ test('a weekly repeat keeps the center’s wall time, from a browser in Tokyo', 
   await expect(field(page, 'Date')).toHaveValue('23/03/2027');
   await repeat(page, 2);
   await expect(shown(page, 'Every Tuesday at 19:00: 23 Mar – 30 Mar 2027')).toBeVisible();
+  await pressAndLoseReply(button(page, 'Create 2 classes'), '/staff/sessions');
   await button(page, 'Create 2 classes').click();
 
   await expect(shown(page, /Tuesday,? 23 March · 19:00 – 20:00/)).toBeVisible();

@@ -1,4 +1,4 @@
-import { button, choice, dialog, field } from './support/controls';
+import { button, choice, dialog, field, pressAndLoseReply } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { shown } from './support/page';
 
@@ -40,12 +40,7 @@ test('a renewal queues, overlaps are refused, and a lost reply sells nothing twi
   await chooseStart.click();
   await expect(shown(page, '9 Apr – 8 May 2027')).toBeVisible();
 
-  await page.route('**/staff/sales', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
-  const lost = page.waitForEvent('requestfailed');
-  await button(page, /Record sale/).click();
-  await lost;
+  await pressAndLoseReply(button(page, /Record sale/), '/staff/sales');
   await button(page, /Record sale/).click();
   await expect(page).toHaveURL(new RegExp(`staff/members/${ana.id}$`));
   await expect(page.getByTestId('plans')).toContainText(/10 Mar – 8 Apr.*9 Apr – 8 May/);

@@ -50,7 +50,10 @@ export type Roster = z.infer<typeof rosterSchema>;
 export const timetableEndpoints = {
   'POST /staff/sessions': {
     summary: 'Create a class, or one a week at the same wall time',
-    body: newClassInput,
+    body: newClassInput.extend({
+      /** Sending the same id again returns the classes that it made, and makes no more. */
+      request_id: idInput.optional(),
+    }),
     response: listOf(classSessionSchema),
   },
   'PATCH /staff/sessions/:id': {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +19,7 @@ export function ClassEditorScreen({
   const zone = useCenter().time_zone;
   const create = useCreateClasses();
   const [initial] = useState(() => blankClass(route.params?.day, serverNow(), zone));
+  const [request_id] = useState(randomUUID);
   const firstId = create.data?.[0]?.id;
 
   useEffect(() => {
@@ -31,9 +33,12 @@ export function ClassEditorScreen({
       subject="new"
       save={create}
       onSubmit={(draft) =>
-        create.mutate(requestOf(draft), {
-          onSuccess: ({ length }) => showToast(t('staff.editor.created', { count: length })),
-        })
+        create.mutate(
+          { ...requestOf(draft), request_id },
+          {
+            onSuccess: ({ length }) => showToast(t('staff.editor.created', { count: length })),
+          },
+        )
       }
     />
   );

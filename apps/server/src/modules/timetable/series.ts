@@ -53,26 +53,40 @@ async function insertWeekly(
   unit: PlacesUnit,
   template: Template,
   starts: number[] | null,
+  firstId?: string,
 ): Promise<ClassRow[]> {
   if (!starts) throw new Refusal('time_does_not_exist');
   const made = await unit.tx
     .insert(classSessions)
-    .values(starts.map((start) => ({ ...template, starts_at: toIso(start) })))
+    .values(
+      starts.map((start, week) => ({
+        ...template,
+        id: week === 0 ? firstId : undefined,
+        starts_at: toIso(start),
+      })),
+    )
     .returning();
   unit.touch(made.map(({ id }) => id));
   return made;
 }
 
-export function createClasses(
+/** The request's id becomes the first class's, which is how a repeated request is known. */
+export async function createClasses(
   unit: PlacesUnit,
   input: ParsedInput<'POST /staff/sessions'>['body'],
 ): Promise<ClassRow[]> {
-  const { repeat_weeks, starts_at, ...fields } = input;
+  const { repeat_weeks, starts_at, request_id, ...fields } = input;
+  const [known] = request_id
+    ? await unit.tx.select().from(classSessions).where(eq(classSessions.id, request_id))
+    : [];
+  if (known) return classesInScope(unit.tx, known, 'following', unit.now);
+
   const starts = weeklyStarts(resolveDateTime(starts_at, unit.zone), repeat_weeks, unit.zone);
   return insertWeekly(
     unit,
     { ...fields, series_id: repeat_weeks > 1 ? randomUUID() : null },
     starts,
+    request_id,
   );
 }
 
