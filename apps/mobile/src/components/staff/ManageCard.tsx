@@ -14,7 +14,6 @@ function WaitingWork({ count = 0 }: { count?: number }): ReactElement | null {
 
 export function ManageCard(): ReactElement {
   const { t } = useTranslation();
-  const reported = useFlaggedPosts('reported').data;
   const deletions = useDeletionQueue().data;
   const reported = useFlaggedPosts('reported').data;
 
