@@ -19,6 +19,8 @@ function openPool(connectionString: string, max: number): pg.Pool {
     connectionString,
     max,
     min: 1,
+    // The default suits spinning disks, and has a class's 30 members found by reading them all.
+    options: '-c random_page_cost=1.1 -c jit=off',
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,

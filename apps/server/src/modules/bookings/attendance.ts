@@ -32,14 +32,20 @@ export function attendByEntries(
   now: SQL | string,
   scope?: SQL,
 ): TypedQueryBuilder<typeof bookings._.columns> & PromiseLike<BookingRow[]> {
+  const opensAt = sql`${bookings.class_starts_at} - ${interval(ENTRY_BEFORE_START_MS)}`;
+  const closesAt = sql`${bookings.class_starts_at} + ${interval(ENTRY_AFTER_START_MS)}`;
+  const isNear = lte(
+    bookings.class_starts_at,
+    sql`${now}::timestamptz + ${interval(ENTRY_BEFORE_START_MS)}`,
+  );
+  // `offset 0` makes PostgreSQL look up each booking's entries instead of reading them all.
   const entered = sql`exists (select from ${entries} entry
     where entry.profile_id = ${bookings.profile_id} and entry.result = 'granted'
-      and ${bookings.class_starts_at} between entry.at - ${interval(ENTRY_AFTER_START_MS)}
-        and entry.at + ${interval(ENTRY_BEFORE_START_MS)})`;
+      and entry.at between ${opensAt} and ${closesAt} offset 0)`;
   const due = db
     .select({ id: bookings.id })
     .from(bookings)
-    .where(and(statusIn('booked'), scope, entered))
+    .where(and(statusIn('booked'), isNear, scope, entered))
     .for('no key update', { skipLocked: true });
   return db
     .update(bookings)
@@ -53,8 +59,7 @@ export async function attendByPastEntries(
   { tx, now, signal }: Unit,
   scope?: SQL,
 ): Promise<BookingRow[]> {
-  const isOpen = lte(bookings.class_starts_at, toIso(now + ENTRY_BEFORE_START_MS));
-  const attended = await attendByEntries(tx, accessEvents, toIso(now), and(isOpen, scope));
+  const attended = await attendByEntries(tx, accessEvents, toIso(now), scope);
   for (const { profile_id } of attended) signal(profile_id, 'bookings', 'schedule', 'profile');
   return attended;
 }
