@@ -16,7 +16,7 @@ export function postgresProgram(name) {
   }
 }
 
-export async function freePort() {
+async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();

@@ -20,7 +20,7 @@ const OWN_LIMITS: Partial<Record<string, RateLimitOptions | false>> = {
   'POST /posts': per(10, 30),
   'POST /posts/:id/comments': per(10, 60),
   'POST /posts/:id/reports': per(10, 30),
-} satisfies Partial<Record<Endpoint | 'POST /media', RateLimitOptions | false>>;
+} satisfies Partial<Record<Endpoint, RateLimitOptions | false>>;
 
 const REQUESTS_PER_MINUTE = { member: 1200, address: 6000 };
 

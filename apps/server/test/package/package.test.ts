@@ -9,7 +9,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { watch } from '../support/cli';
 import { driveDemo } from '../support/client';
-import { blankPng, uploadOverHttp } from '../support/photo';
+import { newPhoto } from '../support/photos';
 
 const npm = (args, cwd?) =>
   promisify(execFile)(process.execPath, [process.env.npm_execpath, ...args], { cwd });
@@ -48,7 +48,7 @@ test(
     await center.book(ana, await center.addClass('2026-10-20T19:00'));
     expect(await center.enter(ana)).toMatchObject({ result: 'granted' });
     expect((await ana.call('GET /bookings')).items).toMatchObject([{ status: 'attended' }]);
-    expect((await uploadOverHttp(url, ana, await blankPng(100))).status).toBe(200);
+    expect(await newPhoto({ url }, ana)).toMatch(/^\/media\//);
 
     const page = await (await fetch(`${url}/app/schedule`)).text();
     const script = await fetch(url + /<script src="([^"]+)"/.exec(page)[1]);

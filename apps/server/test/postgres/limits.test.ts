@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test } from 'vitest';
 
-import { blankPng, uploadOverHttp } from '../support/photo';
+import { newPhoto, picture, upload } from '../support/photos';
 import { openProductionCenter } from '../support/production';
 
 const MB = 2 ** 20;
@@ -22,14 +22,14 @@ test.runIf(process.platform === 'linux')(
       const response = await fetch(`${server.url}/me`, { method: 'PATCH', headers, body });
       return `${response.status} ${(await response.json()).code}`;
     };
-    const upload = async (content) => {
-      const { status, body } = await uploadOverHttp(server.url, staff, content);
-      return `${status} ${body.code}`;
+    const sendFile = async (content) => {
+      const { status, code } = await upload(server, staff, content);
+      return `${status} ${code}`;
     };
-    // 430 MB once decoded.
-    const bomb = await blankPng(12_000);
+    // 576 MB once decoded.
+    const bomb = await picture(12_000, 12_000).png().toBuffer();
     expect(bomb.length).toBeLessThan(10 * MB);
-    await upload(await blankPng(100));
+    await newPhoto(server, staff);
     const before = peakMemoryOf(server.child);
 
     for (let turn = 0; turn < 5; turn++) {
@@ -43,8 +43,8 @@ test.runIf(process.platform === 'linux')(
       expect(await send('{"display_name":"An\\u0000a"}')).toBe('422 invalid_request');
       expect(await send('{"display_name":"An\0a"}')).toBe('422 invalid_request');
       expect(await staff.refusal('GET /sessions/%00')).toBe('422 invalid_request');
-      expect(await upload(bomb)).toBe('413 too_large');
-      expect(await upload(Buffer.alloc(40 * MB))).toBe('413 too_large');
+      expect(await sendFile(bomb)).toBe('413 too_large');
+      expect(await sendFile(Buffer.alloc(40 * MB))).toBe('413 too_large');
     }
 
     expect(peakMemoryOf(server.child) - before).toBeLessThan(150 * MB);

@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 
 import { postgresProgram } from '../../../../scripts/postgres.js';
-import { blankPng, uploadOverHttp } from '../support/photo';
+import { newPhoto } from '../support/photos';
 import { openProductionCenter, temporaryDatabase, temporaryFile } from '../support/production';
 import { codeIn } from '../support/smtp';
 
@@ -35,7 +35,7 @@ test('restored from a dump, it has its members, photos and bookings, and phones 
   const center = await openProductionCenter();
   const ana = await center.member('Ana');
   const booking = await ana.call(`POST /sessions/${(await center.addClass()).id}/bookings`);
-  const { url } = (await uploadOverHttp(center.server.url, ana, await blankPng(300))).body;
+  const url = await newPhoto(center.server, ana);
   const profile = await ana.call('PATCH /me', { avatar_url: url });
   const readPhoto = async () =>
     Buffer.from(await (await fetch(center.server.url + url)).arrayBuffer());
