@@ -58,10 +58,9 @@ export function LanguagePicker(): ReactElement {
             aria-checked={selected}
             onPress={() => chooseLanguage(locale)}
             className={`web:select-none grow basis-[4.5rem] items-center gap-1.5 rounded-2xl border-2 px-1 py-3 active:opacity-70 ${box}`}
-            {...Platform.select<object>({
-              web: { lang: locale, tabIndex: selected ? 0 : -1, onKeyDown: moveByKey },
-              default: { accessibilityLanguage: locale },
-            })}
+            {...(Platform.OS === 'web'
+              ? { lang: locale, tabIndex: selected ? 0 : -1, onKeyDown: moveByKey }
+              : { accessibilityLanguage: locale })}
           >
             <View aria-hidden className="overflow-hidden rounded-md">
               <Image source={flag} style={FLAG_SIZE} />
