@@ -71,7 +71,7 @@ test('after a deletion no table names the person, and the takings are unchanged'
 
   await remove(member);
 
-  expect(await tablesHolding(...traces)).toEqual([]);
+  expect(await tablesHolding(...traces, order.receipt)).toEqual([]);
   expect(await takings()).toEqual(before);
   for (const url of photos) expect(await statusOf(center, url)).toBe(404);
   expect((await friend.call('GET /posts')).items).toMatchObject([

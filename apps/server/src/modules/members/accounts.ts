@@ -11,6 +11,7 @@ import { resetAccess } from '../auth/signIns';
 import { type PlacesUnit, transactPlaces } from '../bookings/places';
 import { cancelBookings } from '../bookings/waitlist';
 import { lockPhotosOf } from '../media/ownership';
+import { scrambleReferencesOf } from '../passes/references';
 import { profileById, type ProfileRow } from '../profile/service';
 
 /** Under the places lock, two staff members cannot remove each other at once. */
@@ -63,6 +64,7 @@ export function eraseMember(ctx: Context, id: string): Promise<void> {
     const member = await profileById(unit.tx, id);
     await requireOtherStaff(unit, member);
     await forgetAddress(unit.tx, member.email);
+    await scrambleReferencesOf(unit.tx, id);
     // Past ones too: that takes the member's face off the cards of those classes.
     await cancelBookings(unit, eq(bookings.profile_id, id));
     // Posts before the profile, the order in which a comment and its notification lock them.

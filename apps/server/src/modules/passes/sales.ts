@@ -19,6 +19,7 @@ import { type PlacesUnit, transactPlaces } from '../bookings/places';
 import { profileForEmail } from '../profile/service';
 import { type Grant, grantEntitlement } from './entitlements';
 import { saleOf } from './queries';
+import { purchaseOfPayment } from './references';
 
 type Payment = Pick<Purchase, 'method' | 'provider_ref' | 'status'>;
 
@@ -34,12 +35,7 @@ export async function recordPayment(
 ): Promise<Sale> {
   const { tx, now } = unit;
   const { profileId, product } = grant;
-  const [known] = await tx
-    .select()
-    .from(purchases)
-    .where(
-      and(eq(purchases.provider_ref, payment.provider_ref), eq(purchases.method, payment.method)),
-    );
+  const known = await purchaseOfPayment(tx, payment);
   if (known && known.profile_id !== profileId) throw new Refusal('receipt_used');
   if (known && known.status !== 'pending') return saleOf(tx, known.id);
 

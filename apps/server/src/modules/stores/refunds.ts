@@ -1,9 +1,8 @@
-import { and, eq } from 'drizzle-orm';
-
 import type { Context } from '../../context';
-import { purchases, storeRefunds } from '../../db/schema';
+import { storeRefunds } from '../../db/schema';
 import type { Payment } from '../../gateways/receipts/receipts';
 import { transactPlaces } from '../bookings/places';
+import { purchaseOfPayment } from '../passes/references';
 import { refundPurchase } from '../passes/refund';
 
 /** A store says that it gave the money back. Hearing it again changes nothing. */
@@ -11,10 +10,7 @@ export async function applyStoreRefunds(ctx: Context, payments: Payment[]): Prom
   for (const { provider: method, reference: provider_ref } of payments) {
     await transactPlaces(ctx, async (unit) => {
       await unit.tx.insert(storeRefunds).values({ method, provider_ref }).onConflictDoNothing();
-      const [purchase] = await unit.tx
-        .select()
-        .from(purchases)
-        .where(and(eq(purchases.provider_ref, provider_ref), eq(purchases.method, method)));
+      const purchase = await purchaseOfPayment(unit.tx, { method, provider_ref });
       if (purchase?.status === 'paid') await refundPurchase(unit, purchase.id);
     });
   }
