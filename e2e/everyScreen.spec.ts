@@ -6,14 +6,14 @@ import type { Center } from './support/center';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/page';
 
-const ROUTES = 'apps/mobile/src/routes';
+const ROUTE_FOLDER = 'apps/mobile/src/routes';
 const FEATURES = readdirSync('apps/mobile/src/locales/en').map((file) => file.replace('.ts', ''));
 const RAW_KEY = new RegExp(`\\b(${FEATURES.join('|')})\\.[a-z][\\w.]*|{{\\w+}}`, 'g');
 
 /** Read from the app's route files, so that a new screen is visited without being listed here. */
-const ROUTE_SOURCE = readdirSync(ROUTES)
+const ROUTE_SOURCE = readdirSync(ROUTE_FOLDER)
   .filter((file) => file.endsWith('.routes.ts'))
-  .map((file) => readFileSync(`${ROUTES}/${file}`, 'utf8'))
+  .map((file) => readFileSync(`${ROUTE_FOLDER}/${file}`, 'utf8'))
   .join('');
 const PATHS = [...ROUTE_SOURCE.matchAll(/path: '(.+?)'/g)].map(([, path]) => path);
 

@@ -6,7 +6,6 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 
 import { ApiError } from '@services/apiError';
 
@@ -22,6 +21,8 @@ declare module '@tanstack/react-query' {
 }
 
 const KEEP_STORED_MS = 30 * DAY;
+/** Raising it discards the stored answers: only for a release that cannot read the old ones. */
+const STORED_SHAPES = '1';
 
 /** Who trains when is never stored on the phone. */
 const OTHER_MEMBERS = ['attendees', 'faces'];
@@ -67,7 +68,7 @@ const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'que
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister,
   maxAge: KEEP_STORED_MS,
-  buster: Constants.expoConfig?.version,
+  buster: STORED_SHAPES,
   dehydrateOptions: { shouldDehydrateQuery: isWorthStoring },
 };
 

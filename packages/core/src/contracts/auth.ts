@@ -4,7 +4,7 @@ import type { EndpointTable } from './endpoint';
 import { emailInput, localeSchema, problem, text } from './fields';
 import { profileSchema } from './profile';
 
-export const codeRequestInput = z.object({ email: emailInput, locale: localeSchema.optional() });
+const codeRequestInput = z.object({ email: emailInput, locale: localeSchema.optional() });
 
 const codeInput = z
   .string(problem('six_digits'))

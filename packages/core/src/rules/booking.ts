@@ -3,7 +3,7 @@ import { type Coverage, entitlementAt } from './entitlement';
 import { HOUR, localDate, type LocalDate, MINUTE, shiftDays, toMillis } from './time';
 
 export const BOOKING_OPENS_DAYS = 7;
-export const CANCEL_NOTICE_MS = 2 * HOUR;
+const CANCEL_NOTICE_MS = 2 * HOUR;
 export const DAILY_BOOKING_LIMIT = 3;
 /** Scanning in, or failing to, frees no place. */
 export const PLACE_HOLDING = ['booked', 'attended', 'no_show'] as const satisfies BookingStatus[];

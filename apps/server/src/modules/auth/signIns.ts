@@ -13,11 +13,7 @@ import { checkCode, checkLink, endPendingCodes, type Proof } from './codes';
 const ACCESS_TOKEN_LIFETIME_MS = HOUR;
 
 /** A refresh token is its sign-in and a number, so a repeated refresh gets the same successor. */
-export function issueTokens(
-  { secrets, clock }: Context,
-  signInId: string,
-  generation: number,
-): Tokens {
+function issueTokens({ secrets, clock }: Context, signInId: string, generation: number): Tokens {
   return {
     access_token: secrets.seal('access', signInId, clock.now() + ACCESS_TOKEN_LIFETIME_MS),
     refresh_token: secrets.seal('refresh', signInId, generation),

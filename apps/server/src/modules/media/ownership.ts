@@ -17,7 +17,7 @@ const MAX_PHOTOS_PER_MEMBER = 500;
 const MAX_UNCLAIMED = 20;
 const UNCLAIMED_LIFETIME_MS = DAY;
 
-export function photoUrl(id: string): string {
+function photoUrl(id: string): string {
   return FOLDER + id;
 }
 

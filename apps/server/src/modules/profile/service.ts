@@ -32,7 +32,7 @@ export async function profileForEmail(
 }
 
 /** A member's face is on the card of each class they are in, so those must be drawn again. */
-export async function touchClassesOf({ tx, touch }: PlacesUnit, profileId: string): Promise<void> {
+async function touchClassesOf({ tx, touch }: PlacesUnit, profileId: string): Promise<void> {
   const held = await tx
     .select({ id: bookings.session_id })
     .from(bookings)
