@@ -5,6 +5,7 @@ import {
   coldStartOffline,
   doorCode,
   holdClocks,
+  openAccessAt,
   isApiCall,
   returnToForeground,
 } from './support/phone';
@@ -53,9 +54,7 @@ const WRONG_PHONES = [
 for (const { name, aheadMs, timezoneId } of WRONG_PHONES) {
   test(`a phone that is ${name} opens the door offline`, async ({ center, open }) => {
     const online = await open(await center.member('Núria', { plan: 1 }), undefined, { timezoneId });
-    await holdClocks(online, '2027-03-10T18:00:00+01:00', aheadMs);
-    await online.goto('access');
-    await expect(online.getByTestId('code-seconds')).toHaveText('30');
+    await openAccessAt(online, '2027-03-10T18:00:00+01:00', aheadMs);
 
     // Five seconds before a boundary, in the evening: each wrong phone is already past one.
     const page = await coldStartOffline(online, 'access');
@@ -72,9 +71,7 @@ test('the code appears with an expired token while every request hangs', async (
   open,
 }) => {
   const online = await open(await center.member('Núria'));
-  await holdClocks(online, '2027-03-10T18:00:00+01:00');
-  await online.goto('access');
-  await expect(online.getByTestId('code-seconds')).toHaveText('30');
+  await openAccessAt(online, '2027-03-10T18:00:00+01:00');
 
   const hanging: string[] = [];
   const page = await coldStart(online, 'access', async () => {
@@ -97,9 +94,7 @@ test('the code and the ring are right at once after 95 s in the background', asy
   open,
 }) => {
   const page = await open(await center.member('Núria'));
-  await holdClocks(page, '2027-03-10T18:00:10+01:00');
-  await page.goto('access');
-  await expect(page.getByTestId('code-seconds')).toHaveText('20');
+  await openAccessAt(page, '2027-03-10T18:00:10+01:00');
   const before = await doorCode(page);
 
   await page.context().setOffline(true);
@@ -138,6 +133,18 @@ test('a sale made while the phone was offline arrives with the connection', asyn
 
   await expect(page.getByTestId('access-status')).toHaveText('Day pass');
   await expect(page.getByTestId('offline-notice')).toBeHidden();
+});
+
+test('a covered tab is out of sight and out of the keyboard’s reach', async ({ center, open }) => {
+  const page = await open(await center.member('Núria'));
+  await expect(page.getByTestId('door-code')).toBeAttached();
+  await expect(page.getByTestId('door-code')).toBeHidden();
+
+  await page.getByTestId('shortcut-Access').click();
+
+  await expect(page.getByTestId('door-code')).toBeVisible();
+  await page.getByTestId('shortcut-Shop').focus();
+  await expect(page.getByTestId('shortcut-Shop')).not.toBeFocused();
 });
 
 test('the whole code fits a small phone, under the offline banner', async ({ center, open }) => {

@@ -2,7 +2,7 @@ import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
 import { shown } from './support/page';
-import { doorCode, holdClocks } from './support/phone';
+import { doorCode, holdClocks, openAccessAt } from './support/phone';
 
 async function pair(kiosk: Page, key = 'demo-door-key') {
   await kiosk.goto('door');
@@ -17,9 +17,7 @@ async function scanByUsb(kiosk: Page, text: string) {
 }
 
 async function showCode(phone: Page) {
-  await holdClocks(phone, '2027-03-10T18:00:10+01:00');
-  await phone.goto('access');
-  await expect(phone.getByTestId('code-seconds')).toHaveText('20');
+  await openAccessAt(phone, '2027-03-10T18:00:10+01:00');
   return doorCode(phone);
 }
 

@@ -8,6 +8,15 @@ export async function holdClocks(page: Page, now: string, aheadMs = 0) {
   await page.clock.setFixedTime(instant.getTime() + aheadMs);
 }
 
+/** Holds the clocks, and opens Access once the app has learnt how far apart they are. */
+export async function openAccessAt(page: Page, now: string, aheadMs = 0) {
+  await holdClocks(page, now, aheadMs);
+  await page.goto('access');
+  const offset = () => page.evaluate<number>('JSON.parse(localStorage.clock).state.offset');
+  await expect.poll(async () => (await offset()) + aheadMs).toBe(0);
+  await expect(page.getByTestId('door-code')).toBeVisible();
+}
+
 /** Waits until the service worker has stored the whole app. */
 export async function storeApp(page: Page) {
   await expect

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { TabBar } from '@components/navigation/TabBar';
 import { useGate } from '@hooks/useGate';
@@ -10,6 +12,11 @@ import { Guard } from './Guard';
 import { tabRoutes } from './table';
 
 const Tabs = createBottomTabNavigator();
+
+/** On the web a covered tab stays in the page, where the keyboard would still walk through it. */
+function TabScene({ children }: PropsWithChildren): ReactElement {
+  return <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>;
+}
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
@@ -29,8 +36,13 @@ export function TabNavigator(): ReactElement {
             key={name}
             name={name}
             component={component}
-            options={{ title: t(title) }}
-            layout={({ children }) => <Guard audience={audience}>{children}</Guard>}
+            // The door code is drawn ahead of time, so that it is one frame away from any tab.
+            options={{ title: t(title), lazy: name !== 'Access' }}
+            layout={({ children }) => (
+              <TabScene>
+                <Guard audience={audience}>{children}</Guard>
+              </TabScene>
+            )}
           />
         ))}
     </Tabs.Navigator>
