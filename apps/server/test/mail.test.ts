@@ -121,6 +121,11 @@ test('a sign-in code does not wait behind an announcement to 5,000 members', asy
   await mailTo('new@example.test', sent);
   expect(recipients).toBeGreaterThanOrEqual(5000);
   expect(sent.length).toBeLessThan(10);
+
+  // Nor does the rest of the announcement hold the process until it is all sent.
+  release();
+  await expect.poll(() => sent.length).toBeGreaterThan(10);
+  expect(sent.length).toBeLessThan(recipients);
 });
 
 test('over SMTP, a subject adds no header, and only a refused mailbox is final', async () => {

@@ -56,7 +56,8 @@ export function keepSendingMail(
   // pg-boss's own worker rests after every batch, and leaves a promise rejected, which ends the
   // process, when the database goes away in the middle of one.
   async function work(kind: Kind): Promise<void> {
-    while (!stopping) if (!(await sendBatch(kind))) await sleep(REST_MS);
+    // Even a rest of 0 matters: the embedded database answers without letting requests in.
+    while (!stopping) await sleep((await sendBatch(kind)) ? 0 : REST_MS);
   }
 
   boss.on('error', (error) => report(error, 'mail queue not maintained'));
