@@ -1,4 +1,4 @@
-import { button, choice, dialog, field } from './support/controls';
+import { button, choice, dialog, field, pressAndLoseReply } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { shown } from './support/page';
 
@@ -63,7 +63,10 @@ test('removing a member frees the place, and adding one follows the rules', asyn
   await expect(page.getByTestId('waitlist')).toContainText('Marcel·lí');
 });
 
-test('an announcement reaches one class, or everyone', async ({ center, open }) => {
+test('an announcement reaches one class or everyone, once despite a lost reply', async ({
+  center,
+  open,
+}) => {
   const session = await center.addClass('2027-03-11T19:00+01:00', { discipline: 'Judo' });
   const [booked, other] = [await center.member('Ana'), await center.member('Biel')];
   await center.book(booked, session);
@@ -72,6 +75,8 @@ test('an announcement reaches one class, or everyone', async ({ center, open }) 
   async function announce(title: string, question: string) {
     await field(page, 'Title').fill(title);
     await field(page, 'Message').fill('<b>As typed</b> & {{so}} on');
+    await button(page, 'Send').click();
+    await pressAndLoseReply(button(dialog(page, question), 'Send'), '/staff/announcements');
     await button(page, 'Send').click();
     await button(dialog(page, question), 'Send').click();
     await expect(page).toHaveURL(/\/app\/staff$/);

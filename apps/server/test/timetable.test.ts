@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, test } from 'vitest';
 
 import { fill, noticesOf, standings } from './support/bookings';
@@ -24,6 +26,15 @@ describe('a weekly series', () => {
       '2027-04-06T17:00',
     ]);
     expect(items[0].series_id).toBe(series[0].series_id);
+  });
+
+  test('is extended once by a request that is repeated', async () => {
+    const { id } = await center.addClass('2027-03-23T19:00');
+    const request = { weeks: 2, request_id: randomUUID() };
+    const extend = () => center.staff.call(`POST /staff/sessions/${id}/extend`, request);
+    const [first, again] = await Promise.all([extend(), extend()]);
+    expect(starts(first.items)).toEqual(['2027-03-30T17:00', '2027-04-06T17:00']);
+    expect(again).toEqual(first);
   });
 
   test('that ended long ago is extended from its next weekday', async () => {
@@ -167,4 +178,17 @@ test('cancelling a class cancels booked, attended and waiting alike, and tells e
     ]);
   }
   expect(await refusalOf(session, { room: 'Ring' })).toBe('409 session_cancelled');
+});
+
+test('an announcement that is sent again arrives once', async () => {
+  const member = await center.member('Ana');
+  const message = { title: 'Closed', body: 'On Friday.', request_id: randomUUID() };
+  const send = (body) => center.staff.call('POST /staff/announcements', body);
+  const [first, again] = await Promise.all([send(message), send(message)]);
+  expect(again).toEqual(first);
+
+  await send({ ...message, title: 'Open', request_id: randomUUID() });
+  const { items } = await member.call('GET /notifications');
+  expect(items).toMatchObject([{ title: 'Open' }, { title: 'Closed' }]);
+  await member.call(`POST /notifications/${items[0].id}/read`);
 });

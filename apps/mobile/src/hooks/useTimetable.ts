@@ -1,5 +1,7 @@
 import type { Booking, ClassSession, Roster } from '@center/core/contracts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import {
   timetableService,
@@ -10,6 +12,7 @@ import {
   type NewClass,
 } from '@services/timetable.service';
 
+import { useRequestId } from './useRequestId';
 import { useStaffWrite, type StaffWrite } from './useStaffWrite';
 
 export type { ClassChanges };
@@ -43,7 +46,8 @@ export function useCancelClass(id: string): StaffWrite<ClassCancellation> {
 }
 
 export function useExtendSeries(id: string): StaffWrite<number, ClassSession[]> {
-  return useClassWrite((weeks) => timetableService.extend(id, weeks));
+  const [requestId] = useState(randomUUID);
+  return useClassWrite((weeks) => timetableService.extend(id, weeks, requestId));
 }
 
 export function useAddToClass(id: string): StaffWrite<string, Booking> {
@@ -59,5 +63,9 @@ export function useMarkAttendance(bookingId: string): StaffWrite<Attendance> {
 }
 
 export function useAnnounce(): StaffWrite<Announcement, number> {
-  return useStaffWrite(timetableService.announce, ['notifications']);
+  const { idFor } = useRequestId();
+  return useStaffWrite(
+    (message) => timetableService.announce({ ...message, request_id: idFor(message) }),
+    ['notifications'],
+  );
 }

@@ -18,8 +18,13 @@ export const timetableService = {
   cancel: (id: string, body: ClassCancellation): Promise<ClassSession> =>
     callApi('POST /staff/sessions/:id/cancel', { params: { id }, body }),
 
-  extend: async (id: string, weeks: number): Promise<ClassSession[]> =>
-    (await callApi('POST /staff/sessions/:id/extend', { params: { id }, body: { weeks } })).items,
+  extend: async (id: string, weeks: number, request_id: string): Promise<ClassSession[]> =>
+    (
+      await callApi('POST /staff/sessions/:id/extend', {
+        params: { id },
+        body: { weeks, request_id },
+      })
+    ).items,
 
   roster: (id: string): Promise<Roster> =>
     callApi('GET /staff/sessions/:id/roster', { params: { id } }),

@@ -92,7 +92,10 @@ export const notificationEndpoints = {
   },
   'POST /staff/announcements': {
     summary: 'Announce something to everyone or to one class',
-    body: announcementInput,
+    body: announcementInput.extend({
+      /** Sending the same id again tells nobody twice. */
+      request_id: idInput.optional(),
+    }),
     response: z.object({ recipients: z.number() }),
   },
 } satisfies EndpointTable;

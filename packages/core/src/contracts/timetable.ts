@@ -47,13 +47,13 @@ const rosterSchema = z.object({
 });
 export type Roster = z.infer<typeof rosterSchema>;
 
+/** Sending the same id again returns the classes that it made, and makes no more. */
+const request_id = idInput.optional();
+
 export const timetableEndpoints = {
   'POST /staff/sessions': {
     summary: 'Create a class, or one a week at the same wall time',
-    body: newClassInput.extend({
-      /** Sending the same id again returns the classes that it made, and makes no more. */
-      request_id: idInput.optional(),
-    }),
+    body: newClassInput.extend({ request_id }),
     response: listOf(classSessionSchema),
   },
   'PATCH /staff/sessions/:id': {
@@ -71,7 +71,7 @@ export const timetableEndpoints = {
   'POST /staff/sessions/:id/extend': {
     summary: 'Add weeks after the last class of the series',
     params: idParams,
-    body: z.object({ weeks: weeksInput }),
+    body: z.object({ weeks: weeksInput, request_id }),
     response: listOf(classSessionSchema),
   },
   'GET /staff/sessions/:id/roster': {

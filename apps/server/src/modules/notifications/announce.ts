@@ -18,7 +18,7 @@ async function membersOfClass(db: Db, classId: string): Promise<{ id: string }[]
 
 export async function announce(
   unit: Unit,
-  { session_id, ...text }: ParsedInput<'POST /staff/announcements'>['body'],
+  { session_id, request_id, ...text }: ParsedInput<'POST /staff/announcements'>['body'],
 ): Promise<{ recipients: number }> {
   const audience = session_id
     ? await membersOfClass(unit.tx, session_id)
@@ -29,6 +29,7 @@ export async function announce(
     audience.map(({ id }) => id),
     { key: 'announcement', ...text },
     target,
+    request_id,
   );
   return { recipients: audience.length };
 }

@@ -9,7 +9,7 @@ export const timetableRoutes: Routes = (route, ctx) => {
     items: await transactPlaces(ctx, (unit) => createClasses(unit, body)),
   }));
   route('POST /staff/sessions/:id/extend', async ({ params, body }) => ({
-    items: await transactPlaces(ctx, (unit) => extendSeries(unit, params.id, body.weeks)),
+    items: await transactPlaces(ctx, (unit) => extendSeries(unit, params.id, body)),
   }));
   route('PATCH /staff/sessions/:id', ({ params, body }) =>
     transactPlaces(ctx, (unit) => changeClass(unit, params.id, body)),

@@ -70,16 +70,20 @@ async function insertWeekly(
   return made;
 }
 
-/** The request's id becomes the first class's, which is how a repeated request is known. */
+/** A request's id becomes its first class's, which is how a repeated request is known. */
+async function madeBefore(unit: PlacesUnit, requestId?: string): Promise<ClassRow[] | undefined> {
+  if (!requestId) return undefined;
+  const [first] = await unit.tx.select().from(classSessions).where(eq(classSessions.id, requestId));
+  return first && classesInScope(unit.tx, first, 'following', unit.now);
+}
+
 export async function createClasses(
   unit: PlacesUnit,
   input: ParsedInput<'POST /staff/sessions'>['body'],
 ): Promise<ClassRow[]> {
   const { repeat_weeks, starts_at, request_id, ...fields } = input;
-  const [known] = request_id
-    ? await unit.tx.select().from(classSessions).where(eq(classSessions.id, request_id))
-    : [];
-  if (known) return classesInScope(unit.tx, known, 'following', unit.now);
+  const made = await madeBefore(unit, request_id);
+  if (made) return made;
 
   const starts = weeklyStarts(resolveDateTime(starts_at, unit.zone), repeat_weeks, unit.zone);
   return insertWeekly(
@@ -94,8 +98,11 @@ export async function createClasses(
 export async function extendSeries(
   unit: PlacesUnit,
   classId: string,
-  weeks: number,
+  { weeks, request_id }: ParsedInput<'POST /staff/sessions/:id/extend'>['body'],
 ): Promise<ClassRow[]> {
+  const made = await madeBefore(unit, request_id);
+  if (made) return made;
+
   const { tx, now, zone } = unit;
   const { id, starts_at, status, cancel_reason, revision, ...fields } = await classById(
     tx,
@@ -120,5 +127,6 @@ export async function extendSeries(
     unit,
     { ...fields, series_id },
     weeklyStarts(starts_at, weeks, zone, skipped),
+    request_id,
   );
 }
