@@ -3,6 +3,7 @@ import { Suspense, type ComponentType, type ReactElement, type ReactNode } from 
 
 import { ErrorBoundary } from '@components/shell/ErrorBoundary';
 import { ScreenLoading } from '@components/shell/ScreenLoading';
+import { useReturnFocus } from '@gateways/returnFocus';
 import { useGate, type Gate } from '@hooks/useGate';
 import { LockScreen } from '@screens/auth/LockScreen';
 import { WelcomeScreen } from '@screens/auth/WelcomeScreen';
@@ -41,6 +42,7 @@ function Admitted({ audience, children }: GuardProps): ReactNode {
  * that was asked for, so its link is still there when they are done.
  */
 export function Guard(props: GuardProps): ReactElement {
+  useReturnFocus();
   return (
     <ErrorBoundary>
       <Suspense fallback={<ScreenLoading />}>

@@ -1,13 +1,15 @@
 import { LOCALES, type Locale } from '@center/core/language';
-import { useRef, type KeyboardEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Platform, Pressable, View } from 'react-native';
+import { Image, Platform, View } from 'react-native';
 
 import caFlag from '@assets/flags/ca.png';
 import enFlag from '@assets/flags/en.png';
 import esFlag from '@assets/flags/es.png';
+import { ChoiceGroup } from '@components/ui/ChoiceGroup';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
+import { Touchable } from '@components/ui/Touchable';
 import { chooseLanguage, useLocale } from '@stores/language.store';
 
 /** Each is named in itself, so that it can be found from any other. */
@@ -19,48 +21,25 @@ const LANGUAGES = {
 
 const FLAG_SIZE = { width: 44, height: 33 };
 
-const KEY_STEPS: Record<string, number> = {
-  ArrowLeft: -1,
-  ArrowUp: -1,
-  ' ': 0,
-  ArrowRight: 1,
-  ArrowDown: 1,
-};
-
 export function LanguagePicker(): ReactElement {
   const { t } = useTranslation();
   const current = useLocale();
-  const options = useRef<Partial<Record<Locale, View | null>>>({});
-
-  function moveByKey(event: KeyboardEvent): void {
-    const step = KEY_STEPS[event.key];
-    if (step === undefined) return;
-    event.preventDefault();
-    const next = LOCALES.at((LOCALES.indexOf(current) + step) % LOCALES.length) ?? current;
-    chooseLanguage(next);
-    options.current[next]?.focus();
-  }
 
   return (
-    <View role="radiogroup" aria-label={t('common.language')} className="flex-row flex-wrap gap-2">
+    <ChoiceGroup label={t('common.language')} className="flex-row flex-wrap gap-2">
       {LOCALES.map((locale) => {
         const { name, flag } = LANGUAGES[locale];
         const selected = locale === current;
         const box = selected ? 'border-brand bg-brand-wash' : 'border-line bg-white';
         return (
-          <Pressable
+          <Touchable
             key={locale}
-            ref={(option) => {
-              options.current[locale] = option;
-            }}
             testID={`language-${locale}`}
             role="radio"
             aria-checked={selected}
             onPress={() => chooseLanguage(locale)}
-            className={`web:select-none grow basis-[4.5rem] items-center gap-1.5 rounded-2xl border-2 px-1 py-3 active:opacity-70 ${box}`}
-            {...(Platform.OS === 'web'
-              ? { lang: locale, tabIndex: selected ? 0 : -1, onKeyDown: moveByKey }
-              : { accessibilityLanguage: locale })}
+            className={`grow basis-[4.5rem] items-center gap-1.5 rounded-2xl border-2 px-1 py-3 ${box}`}
+            {...(Platform.OS === 'web' ? { lang: locale } : { accessibilityLanguage: locale })}
           >
             <View aria-hidden className="overflow-hidden rounded-md">
               <Image source={flag} style={FLAG_SIZE} />
@@ -79,9 +58,9 @@ export function LanguagePicker(): ReactElement {
                 <Icon name="checkmark" size={14} color="white" />
               </View>
             )}
-          </Pressable>
+          </Touchable>
         );
       })}
-    </View>
+    </ChoiceGroup>
   );
 }

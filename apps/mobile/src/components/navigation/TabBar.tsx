@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ChoiceGroup } from '@components/ui/ChoiceGroup';
 import type { IconName } from '@components/ui/Icon';
 import { columns, shadows } from '@constants/theme';
 
@@ -25,7 +26,7 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   return (
     <View className="bg-white" style={[shadows.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" className={`${columns.regular} flex-row px-1`}>
+      <ChoiceGroup role="tablist" className={`${columns.regular} flex-row px-1`}>
         {state.routes.map(({ key, name, params }, index) => (
           <TabButton
             key={key}
@@ -42,7 +43,7 @@ export function TabBar({
             }}
           />
         ))}
-      </View>
+      </ChoiceGroup>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ChoiceGroup } from '@components/ui/ChoiceGroup';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import { useCenter } from '@hooks/useCenter';
@@ -44,7 +45,7 @@ export function WeekDays({ monday, selected, onSelect }: Props): ReactElement {
   }
 
   return (
-    <View role="radiogroup" aria-label={t('schedule.day')} className="flex-row">
+    <ChoiceGroup label={t('schedule.day')} className="flex-row">
       {weekDates(monday).map((day) => {
         const look = LOOKS[lookOf(day)];
         const isBooked = bookedDays.includes(day);
@@ -71,6 +72,6 @@ export function WeekDays({ monday, selected, onSelect }: Props): ReactElement {
           </Touchable>
         );
       })}
-    </View>
+    </ChoiceGroup>
   );
 }

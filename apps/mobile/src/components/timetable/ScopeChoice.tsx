@@ -1,8 +1,8 @@
 import type { Roster, SeriesScope } from '@center/core/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { ChoiceGroup } from '@components/ui/ChoiceGroup';
 import { Icon } from '@components/ui/Icon';
 import { ListRow } from '@components/ui/ListRow';
 import { Touchable } from '@components/ui/Touchable';
@@ -23,7 +23,7 @@ export function hasFollowing(reach: Roster['reach']): boolean {
 export function ScopeChoice({ reach, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('staff.scope.title')} className="gap-2">
+    <ChoiceGroup label={t('staff.scope.title')} className="gap-2">
       {SCOPES.map((scope) => {
         const selected = scope === value;
         const classes = t('staff.scope.classes', { count: reach[scope].classes });
@@ -50,6 +50,6 @@ export function ScopeChoice({ reach, value, onChange }: Props): ReactElement {
           </Touchable>
         );
       })}
-    </View>
+    </ChoiceGroup>
   );
 }

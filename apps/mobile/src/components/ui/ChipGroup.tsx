@@ -1,7 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from './Chip';
+import { ChoiceGroup } from './ChoiceGroup';
+
+/** Wider windows come with a mouse, which cannot drag a row sideways. */
+const PHONE_WIDTH = 640;
 
 interface Props<Value> {
   /** Names the group for screen readers. */
@@ -9,7 +13,7 @@ interface Props<Value> {
   options: readonly { value: Value; label: string; dot?: string }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
-  /** One row that scrolls through the gutter, instead of wrapping. */
+  /** On a phone, one row that scrolls through the gutter, instead of wrapping. */
   scroll?: boolean;
   /** What scrolls along before the chips. */
   leading?: ReactNode;
@@ -23,12 +27,10 @@ export function ChipGroup<Value extends string | number | null>({
   scroll,
   leading,
 }: Props<Value>): ReactElement {
+  const { width } = useWindowDimensions();
+  const scrolls = scroll && width < PHONE_WIDTH;
   const chips = (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className={`flex-row gap-2 ${scroll ? '' : 'flex-wrap'}`}
-    >
+    <ChoiceGroup label={label} className={`flex-row gap-2 ${scrolls ? '' : 'shrink flex-wrap'}`}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -38,9 +40,17 @@ export function ChipGroup<Value extends string | number | null>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </ChoiceGroup>
   );
   if (!scroll) return chips;
+  if (!scrolls) {
+    return (
+      <View className="flex-row items-start gap-2">
+        {leading}
+        {chips}
+      </View>
+    );
+  }
 
   return (
     <View className="-mx-4">

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ChoiceGroup } from './ChoiceGroup';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,7 +21,7 @@ export function Segmented<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="bg-neutral-soft flex-row rounded-2xl">
+    <ChoiceGroup label={label} className="bg-neutral-soft flex-row rounded-2xl">
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -39,6 +40,6 @@ export function Segmented<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </ChoiceGroup>
   );
 }
