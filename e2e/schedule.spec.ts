@@ -26,7 +26,7 @@ test('days and times are the center’s on a phone in another time zone', async 
   await button(page, 'Next week').click();
   await expect(shown(page, '4 – 10 January')).toBeVisible();
   await button(page, /^00:30/).click();
-  await expect(shown(page, /Monday,? 4 January · 00:30 – 01:30/)).toBeVisible();
+  await expect(shown(page, /Monday,? 4 January · 00:30\W+01:30/)).toBeVisible();
 });
 
 test('swiping turns days, crosses weeks, and on the strip turns whole weeks', async ({

@@ -48,7 +48,9 @@ describe('formats', () => {
     const { time, timeRange } = formatsFor(locale, ZONE);
     expect(time('2027-03-23T18:00:00Z')).toBe('19:00');
     expect(time('2027-03-30T17:00:00Z')).toBe('19:00');
-    expect(timeRange('2027-01-03T23:05:00Z', Date.UTC(2027, 0, 4, 8))).toBe('00:05 – 09:00');
+    expect(timeRange('2027-01-03T23:05:00Z', Date.UTC(2027, 0, 4, 8))).toBe(
+      '00:05\u00a0–\u2060\u00a009:00',
+    );
   });
 
   test('an instant falls on the center’s day, and a local date never moves', () => {

@@ -20,7 +20,7 @@ export interface Formats {
   month(moment: Moment): string;
   /** 19:00 */
   time(moment: Moment): string;
-  /** 19:00 – 20:30 */
+  /** 19:00 – 20:30, never split across lines */
   timeRange(start: Moment, end: Moment): string;
   /** 5 – 11 d’abril, or 29 de març – 4 d’abr. */
   dayRange(first: Moment, last: Moment): string;
@@ -31,6 +31,9 @@ export interface Formats {
 }
 
 export const LOCALE_TAGS: Record<Locale, string> = { es: 'es-ES', ca: 'ca-ES', en: 'en-GB' };
+
+/** No-break spaces alone would still let a line end at the dash, so a word joiner follows it. */
+const UNBROKEN_DASH = '\u00a0–\u2060\u00a0';
 
 export function isLocalDate(moment: Moment): boolean {
   return typeof moment === 'string' && moment.length === 10;
@@ -73,7 +76,7 @@ function createFormats(locale: Locale, zone: string): Formats {
     shortDate,
     month,
     time,
-    timeRange: (start, end) => `${time(start)} – ${time(end)}`,
+    timeRange: (start, end) => `${time(start)}${UNBROKEN_DASH}${time(end)}`,
     dayRange: (first, last) =>
       month(first) === month(last)
         ? `${dayNumber(first)} – ${dayAndMonth(last)}`

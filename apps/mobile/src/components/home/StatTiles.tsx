@@ -19,14 +19,14 @@ export function StatTiles(): ReactElement {
   const { t } = useTranslation();
   return (
     <Card flush className="p-3">
-      <QueryView query={useTrainingStats()} skeleton={<Skeleton className="h-[120px]" />}>
+      <QueryView query={useTrainingStats()} skeleton={<Skeleton className="h-[104px]" />}>
         {(stats) => (
           <View className="flex-row flex-wrap gap-2">
             {TILES.map(({ stat, icon, color, ground }) => (
               <View
                 key={stat}
                 accessible
-                className={`min-h-[120px] grow basis-20 items-center rounded-2xl px-1.5 py-3 ${ground}`}
+                className={`grow basis-20 items-center rounded-2xl px-1.5 py-3 ${ground}`}
               >
                 <Icon name={icon} size={26} color={color} />
                 <Text testID={`stat-${stat}`} variant="display" color={color}>

@@ -18,12 +18,12 @@ export function Faces({ session }: { session: ScheduledClass }): ReactElement | 
   return (
     <View aria-hidden className="-ml-0.5 flex-row">
       {faces.map((face, index) => (
-        <View key={index} className={`${RING} ${index > 0 ? '-ml-[7px]' : ''}`}>
+        <View key={index} className={`${RING} ${index > 0 ? '-ml-[5px]' : ''}`}>
           <Avatar name={face.display_name} url={face.avatar_url} size={SIZE} />
         </View>
       ))}
       {others > 0 && (
-        <View className={`${RING} bg-neutral -ml-[7px]`}>
+        <View className={`${RING} bg-neutral -ml-[5px]`}>
           <Text
             weight="bold"
             color="white"

@@ -13,12 +13,14 @@ import { Text } from './Text';
 interface Props {
   title: string;
   subtitle?: string;
+  /** A pill beside the title, which leaves the subtitle the whole width. */
+  badge?: ReactNode;
   trailing?: ReactNode;
   onBack?: () => void;
 }
 
 /** The teal band of a screen that was opened from another. Goes in a screen's `header`. */
-export function DetailHeader({ title, subtitle, trailing, onBack }: Props): ReactElement {
+export function DetailHeader({ title, subtitle, badge, trailing, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -36,9 +38,18 @@ export function DetailHeader({ title, subtitle, trailing, onBack }: Props): Reac
         />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <View className="max-w-full grow basis-32">
-            <Text variant="title" color="white" role="heading" numberOfLines={2}>
-              {title}
-            </Text>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text
+                variant="title"
+                color="white"
+                role="heading"
+                numberOfLines={2}
+                className="shrink"
+              >
+                {title}
+              </Text>
+              {badge}
+            </View>
             {subtitle ? (
               <Text variant="small" color="white">
                 {subtitle}

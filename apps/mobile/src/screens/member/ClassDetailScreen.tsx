@@ -33,7 +33,7 @@ export function ClassDetailScreen({ route }: ScreenProps<{ id: string }>): React
     <DetailHeader
       title={lookOf(session.discipline_id).name}
       subtitle={`${format.day(session.starts_at)} · ${format.timeRange(session.starts_at, classEnd(session))}`}
-      trailing={<Pill label={t(`common.level.${session.level}`)} />}
+      badge={<Pill label={t(`common.level.${session.level}`)} />}
     />
   );
   return (
