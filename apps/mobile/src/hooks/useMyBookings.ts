@@ -10,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { ApiError } from '@services/apiError';
 import { bookingsService } from '@services/bookings.service';
 import { standingOf, hasEnded } from '@utils/standing';
 import { showToast } from '@utils/toast';
@@ -67,7 +68,9 @@ function useBookingChange(
     // Also after a failure: the reply may be all that was lost, and a refusal means we were behind.
     onSettled: (_, error) => {
       const stale = [scheduleKeys.all, bookingKeys.all, ...(error ? [accessKeys.all] : [])];
-      return Promise.all(stale.map((queryKey) => client.invalidateQueries({ queryKey })));
+      const caughtUp = Promise.all(stale.map((queryKey) => client.invalidateQueries({ queryKey })));
+      // Someone who has waited out one timeout is not made to wait out another.
+      return error instanceof ApiError && error.code === 'timeout' ? undefined : caughtUp;
     },
   });
 }

@@ -12,6 +12,7 @@ import {
 
 import { isRefusal } from '@services/apiError';
 import { communityService, type ReviewState } from '@services/community.service';
+import { isGone } from '@utils/isGone';
 import { showToast } from '@utils/toast';
 
 import { useErrorText } from './useErrorText';
@@ -38,10 +39,10 @@ function refreshInFeed(client: QueryClient, post: Post): void {
   client.setQueryData(postKeys.feed, { ...feed.data, pages }, { updatedAt: feed.dataUpdatedAt });
 }
 
-/** A refusal that outranks whatever was loaded before it. A garbled link counts as gone. */
+/** A refusal that outranks whatever was loaded before it. */
 export function absenceOf({ error }: { error: unknown }): 'locked' | 'gone' | undefined {
   if (isRefusal(error, 'members_only')) return 'locked';
-  return isRefusal(error, 'not_found', 'invalid_request') ? 'gone' : undefined;
+  return isGone(error) ? 'gone' : undefined;
 }
 
 export function useFeed(): UseInfiniteQueryResult<Post[]> {

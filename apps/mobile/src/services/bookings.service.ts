@@ -4,13 +4,19 @@ import { callApi } from './api';
 
 export type CalendarFeed = EndpointOutput<'GET /me/calendar-feed'>;
 
-/** Three bookings a day, a week ahead, fit in one page of this size several times over. */
-const UPCOMING_LIMIT = 100;
+const UPCOMING_PAGE_SIZE = 100;
 const PAST_PAGE_SIZE = 20;
 
+/** Every page, since the daily limit, the reminders and the offline copy need them all. */
+async function upcomingFrom(cursor?: string): Promise<BookedClass[]> {
+  const { items, next_cursor } = await callApi('GET /bookings', {
+    query: { when: 'upcoming', limit: UPCOMING_PAGE_SIZE, cursor },
+  });
+  return next_cursor ? [...items, ...(await upcomingFrom(next_cursor))] : items;
+}
+
 export const bookingsService = {
-  upcoming: async (): Promise<BookedClass[]> =>
-    (await callApi('GET /bookings', { query: { when: 'upcoming', limit: UPCOMING_LIMIT } })).items,
+  upcoming: (): Promise<BookedClass[]> => upcomingFrom(),
   past: (cursor?: string): Promise<Page<BookedClass>> =>
     callApi('GET /bookings', { query: { when: 'past', limit: PAST_PAGE_SIZE, cursor } }),
   book: (id: string): Promise<Booking> =>

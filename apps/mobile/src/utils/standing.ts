@@ -1,7 +1,10 @@
-import { classEnd, hasStarted } from '@center/core';
+import { classEnd, hasStarted, toMillis } from '@center/core';
 import type { Booking, ClassSession } from '@center/core/contracts';
 
-/** How a class stands for the member, in one word. `left` is a booking that was given up. */
+/**
+ * How a class stands for the member, in one word. `left` is a booking that was given up, and
+ * `unplaced` a turn on the waitlist that the start of the class ended.
+ */
 export type Standing =
   | 'cancelled'
   | 'booked'
@@ -9,6 +12,7 @@ export type Standing =
   | 'attended'
   | 'no_show'
   | 'left'
+  | 'unplaced'
   | 'finished'
   | 'started'
   | 'open';
@@ -24,8 +28,10 @@ export function isOver(session: ClassSession, now: number): boolean {
 
 export function standingOf(session: ClassSession, booking: Booking | null, now: number): Standing {
   if (session.status === 'cancelled') return 'cancelled';
+  if (booking?.status === 'cancelled') {
+    return hasStarted(session, toMillis(booking.updated_at)) ? 'unplaced' : 'left';
+  }
   const status = booking?.status;
-  if (status === 'cancelled') return 'left';
   if (status === 'attended' || status === 'no_show') return status;
   if (hasEnded(session, now)) return 'finished';
   if (status === 'booked') return status;

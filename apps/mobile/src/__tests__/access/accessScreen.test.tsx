@@ -5,6 +5,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
+import { aBooking, aClass, JUDO } from '../schedule/samples';
 import { api } from '../support/fakeApi';
 import { renderApp } from '../support/render';
 import { MEMBER, MEMBERSHIP, NOW, QR_SECRET } from '../support/samples';
@@ -127,6 +128,7 @@ describe('the code', () => {
 test.each([
   ['Active', 'Monthly · until 25 Mar', [plan('03-01', '03-25')], true],
   ['Ending soon', 'Monthly · until 12 Mar', [plan('02-11', '03-12')], true],
+  ['Active', 'Renewed until 25 Mar', [plan('02-11', '03-12'), plan('03-13', '03-25')], true],
   ['Day pass', 'Valid all day today, 10 Mar', [plan('03-10', '03-10', 'day_pass')], true],
   ['Starts later', 'Monthly · starts on 15 Mar', [plan('03-15', '03-25')], false],
   ['Expired', 'Monthly · ended on 9 Mar', [plan('02-08', '03-09')], false],
@@ -137,6 +139,18 @@ test.each([
   expect(screen.getByText(line)).toBeOnTheScreen();
   expect(shownCode() !== undefined).toBe(admits);
   expect(screen.queryByRole('button', { name: 'Go to the Shop' }) === null).toBe(admits);
+});
+
+test.each([
+  ['Next class', aBooking()],
+  ['Number 3 on the waitlist', aBooking('waitlisted', 3)],
+])('the class under the code is captioned %s', async (caption, booking) => {
+  const session = aClass({ starts_at: '2027-03-10T19:00:00+01:00' });
+  api.answer('GET /disciplines', { items: [JUDO] });
+  api.answer('GET /bookings', { items: [{ ...booking, session }] });
+  await renderApp('access');
+  expect(await screen.findByText('Judo · Today · 19:00')).toBeOnTheScreen();
+  expect(screen.getByText(caption)).toBeOnTheScreen();
 });
 
 describe('the screen', () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import { api } from '../support/fakeApi';
 import { currentRoute, hearLive, renderApp } from '../support/render';
@@ -127,6 +128,16 @@ describe('booking', () => {
     expect(await screen.findByText(/Too many/)).toBeOnTheScreen();
   });
 
+  it('reports a timeout without waiting for more answers', async () => {
+    await openClass();
+    api.answer('GET /sessions/:id', () => new Promise(() => undefined));
+    api.answer('POST /sessions/:id/bookings', () => {
+      throw new AxiosError('timeout', AxiosError.ETIMEDOUT);
+    });
+    fireEvent.press(button('Book'));
+    expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
+  });
+
   it('withdraws the question about leaving the waitlist when a place arrives', async () => {
     await openClass({ my_booking: aBooking('waitlisted', 1) });
     fireEvent.press(button('Leave waitlist'));
@@ -160,4 +171,11 @@ describe('the attendee list', () => {
     fireEvent.press(button('Show 94 more'));
     await waitFor(() => expect(screen.getAllByText(/^Person/)).toHaveLength(100));
   });
+});
+
+it('offers a way on, and no retry, from a class that is gone', async () => {
+  api.refuse('GET /sessions/:id', 'not_found');
+  await renderApp('classes/class');
+  fireEvent.press(await screen.findByRole('button', { name: 'Go to Home' }));
+  await waitFor(() => expect(currentRoute()).toMatchObject({ name: 'Home' }));
 });

@@ -1,4 +1,4 @@
-import type { ClassSession } from '@center/core/contracts';
+import type { BookedClass } from '@center/core/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,15 +7,16 @@ import { ListRow } from '@components/ui/ListRow';
 import { useClassName } from '@hooks/useClassName';
 import { navigate } from '@routes/navigation';
 
-export function NextClassRow({ session }: { session: ClassSession }): ReactElement {
+export function NextClassRow({ booking }: { booking: BookedClass }): ReactElement {
   const { t } = useTranslation();
+  const { session, waitlist_pos: position } = booking;
   return (
     <Card flush>
       <ListRow
         className="p-4"
-        icon="time"
-        tone="info"
-        caption={t('access.nextClass')}
+        icon={position ? 'hourglass' : 'time'}
+        tone={position ? 'warning' : 'info'}
+        caption={position ? t('access.nextWaiting', { position }) : t('access.nextClass')}
         title={useClassName(session)}
         onPress={() => navigate('ClassDetail', { id: session.id })}
       />

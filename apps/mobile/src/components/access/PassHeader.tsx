@@ -26,9 +26,11 @@ function PlanLine({ status }: { status: Exclude<Status, { state: 'none' }> }): R
   const end = status.admits ? status.until : valid_to;
   const day = localDate(status.state === 'starts_later' ? valid_from : end, zone);
   const date = day.slice(0, 4) === today.slice(0, 4) ? format.shortDate(day) : format.date(day);
+  // A renewal may be of another plan, so the current one's name would not fit the date.
+  const wording = end === valid_to ? status.state : 'renewed';
   return (
     <Text variant="small" color="white">
-      {t(`access.plan.${status.state}`, { plan: format.name(product), date })}
+      {t(`access.plan.${wording}`, { plan: format.name(product), date })}
     </Text>
   );
 }

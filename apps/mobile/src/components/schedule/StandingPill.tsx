@@ -13,6 +13,7 @@ const TONES: Record<Exclude<Standing, 'open'>, Tone> = {
   started: 'info',
   no_show: 'neutral',
   left: 'neutral',
+  unplaced: 'neutral',
   finished: 'neutral',
 };
 

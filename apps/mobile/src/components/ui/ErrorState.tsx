@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrorText } from '@hooks/useErrorText';
 import { useOnline } from '@hooks/useOnline';
+import { resetNavigation } from '@routes/navigation';
+import { isGone } from '@utils/isGone';
 
 import { EmptyState } from './EmptyState';
 
@@ -15,6 +17,15 @@ export function ErrorState({ error, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const online = useOnline();
+  if (isGone(error)) {
+    return (
+      <EmptyState
+        icon="compass"
+        title={t('errors.request.not_found')}
+        action={{ label: t('navigation.missing.goHome'), onPress: resetNavigation }}
+      />
+    );
+  }
   return (
     <EmptyState
       icon={online ? 'alert-circle' : 'cloud-offline'}

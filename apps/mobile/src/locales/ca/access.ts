@@ -13,6 +13,7 @@ export const access: Translation<typeof source> = {
   oldSecret:
     'Fa més de 24 hores que no s’actualitza. El codi continua funcionant; connecta’t quan puguis.',
   nextClass: 'Propera classe',
+  nextWaiting: 'Número {{position}} a la llista d’espera',
   shop: 'Ves a la botiga',
   status: {
     active: 'Actiu',
@@ -23,6 +24,7 @@ export const access: Translation<typeof source> = {
     none: 'Sense passi',
   },
   plan: {
+    renewed: 'Renovat fins al {{date}}',
     active: '{{plan}} · fins al {{date}}',
     ending_soon: '{{plan}} · fins al {{date}}',
     day_pass: 'Vàlid tot el dia d’avui, {{date}}',

@@ -21,6 +21,7 @@ export const schedule: Translation<typeof source> = {
     waitlisted: 'En espera · {{position}}',
     attended: 'Hi has anat',
     no_show: 'No hi has anat',
+    unplaced: 'Sense plaça',
     left: 'Reserva cancel·lada',
     cancelled: 'Cancel·lada',
     started: 'En curs',

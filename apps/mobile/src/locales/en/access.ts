@@ -9,6 +9,7 @@ export const access = {
   offlineNoCode: 'You’re offline. Buying a pass needs a connection.',
   oldSecret: 'Not updated for over 24 hours. Your code still works; connect when you can.',
   nextClass: 'Next class',
+  nextWaiting: 'Number {{position}} on the waitlist',
   shop: 'Go to the Shop',
   status: {
     active: 'Active',
@@ -19,6 +20,7 @@ export const access = {
     none: 'No pass',
   },
   plan: {
+    renewed: 'Renewed until {{date}}',
     active: '{{plan}} · until {{date}}',
     ending_soon: '{{plan}} · until {{date}}',
     day_pass: 'Valid all day today, {{date}}',

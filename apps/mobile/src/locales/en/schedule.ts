@@ -18,6 +18,7 @@ export const schedule = {
     waitlisted: 'Waiting · {{position}}',
     attended: 'Attended',
     no_show: 'Missed',
+    unplaced: 'No place',
     left: 'Booking cancelled',
     cancelled: 'Cancelled',
     started: 'In progress',

@@ -13,6 +13,7 @@ export const access: Translation<typeof source> = {
   oldSecret:
     'Más de 24 horas sin actualizar. Tu código sigue funcionando; conéctate cuando puedas.',
   nextClass: 'Próxima clase',
+  nextWaiting: 'Número {{position}} en la lista de espera',
   shop: 'Ir a la tienda',
   status: {
     active: 'Activo',
@@ -23,6 +24,7 @@ export const access: Translation<typeof source> = {
     none: 'Sin pase',
   },
   plan: {
+    renewed: 'Renovado hasta el {{date}}',
     active: '{{plan}} · hasta el {{date}}',
     ending_soon: '{{plan}} · hasta el {{date}}',
     day_pass: 'Válido todo el día de hoy, {{date}}',

@@ -21,6 +21,7 @@ export const schedule: Translation<typeof source> = {
     waitlisted: 'En espera · {{position}}',
     attended: 'Asististe',
     no_show: 'No asististe',
+    unplaced: 'Sin plaza',
     left: 'Reserva cancelada',
     cancelled: 'Cancelada',
     started: 'En curso',

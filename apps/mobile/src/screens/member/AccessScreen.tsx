@@ -33,7 +33,7 @@ export function AccessScreen(): ReactElement {
         {status && !status.admits && <NoEntry state={status.state} />}
         {code && <DoorQr code={code} />}
       </Card>
-      {next && <NextClassRow session={next.session} />}
+      {next && <NextClassRow booking={next} />}
     </Screen>
   );
 }
