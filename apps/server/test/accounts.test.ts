@@ -129,7 +129,10 @@ describe('tokens', () => {
     pass(HOUR - 1);
     expect(await me(session)).toBe(200);
     pass(1);
-    expect([await me(session), await me((await refresh(session)).body)]).toEqual([401, 200]);
+    expect(await clientFor(server.app, session.access_token).refusal('GET /me')).toBe(
+      '401 token_expired',
+    );
+    expect(await me((await refresh(session)).body)).toBe(200);
   });
 
   test('a refresh token works until its successor is used; after that it signs the device out', async () => {

@@ -4,7 +4,7 @@ import type { AxiosRequestConfig } from 'axios';
 import { photoFile } from '@gateways/photoFile';
 import { useSessionStore } from '@stores/session.store';
 
-import { isUnauthorized } from './apiError';
+import { isRefusal, isUnauthorized } from './apiError';
 import { endSession } from './session.service';
 import { renewTokens } from './tokens.service';
 import { send } from './transport';
@@ -38,8 +38,12 @@ async function sendAsMember<Body>(request: AxiosRequestConfig): Promise<Body> {
     const session = useSessionStore.getState();
     if (session.profile?.id !== profile?.id) throw error;
     return send<Body>(request, session.tokens?.access_token).catch(async (second: unknown) => {
-      const isSameSession = useSessionStore.getState().tokens === session.tokens;
-      if (isUnauthorized(second) && isSameSession) await endSession();
+      const current = useSessionStore.getState();
+      // A phone can sleep between a refresh and its retry for longer than the new token lasts.
+      if (isRefusal(second, 'token_expired') && current.profile?.id === profile?.id) {
+        return sendAsMember<Body>(request);
+      }
+      if (isUnauthorized(second) && current.tokens === session.tokens) await endSession();
       throw second;
     });
   }

@@ -1,6 +1,7 @@
 /** Every reason the API refuses a request. The app translates the code; the text is for logs. */
 export const REFUSALS = {
   unauthorized: [401, 'Sign in to continue.'],
+  token_expired: [401, 'The access token has expired. Refresh it.'],
   invalid_code: [401, 'That code is wrong or no longer valid.'],
   invalid_link: [401, 'That sign-in link is no longer valid.'],
   invalid_door_key: [401, 'That is not the key of this door.'],

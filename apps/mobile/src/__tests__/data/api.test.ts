@@ -77,6 +77,18 @@ test.each([
   expect(isSignedIn()).toBe(false);
 });
 
+test('a new token that runs out while the phone sleeps is renewed again', async () => {
+  const answer = http.defaults.adapter;
+  http.defaults.adapter = async (request) =>
+    request.headers.Authorization === 'Bearer overslept'
+      ? refused(401, 'token_expired')
+      : answer(request);
+  refresh.mockResolvedValueOnce(ok({ ...FRESH, access_token: 'overslept' }));
+  await callApi('GET /me');
+  expect(refresh).toHaveBeenCalledTimes(2);
+  expect(isSignedIn()).toBe(true);
+});
+
 test('a refresh that returns after a sign-out stores nothing', async () => {
   refresh.mockImplementation(() => endSession().then(() => ok(FRESH)));
   await expect(callApi('GET /me')).rejects.toMatchObject({ code: 'unauthorized' });

@@ -7,6 +7,7 @@ export const errors: Translation<typeof source> = {
     offline: 'No hi ha connexió. Comprova la xarxa i torna-ho a provar.',
     timeout: 'El servidor ha trigat massa. Torna-ho a provar.',
     unauthorized: 'Inicia la sessió per continuar.',
+    token_expired: 'Ha trigat massa. Torna-ho a provar.',
     invalid_code: 'El codi és incorrecte o ha caducat.',
     invalid_link: 'L’enllaç ha caducat o ja s’ha fet servir. Demana’n un altre.',
     invalid_door_key: 'Aquesta clau no obre cap porta. Comprova-la o crea’n una altra.',

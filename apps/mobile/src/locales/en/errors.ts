@@ -4,6 +4,7 @@ export const errors = {
     offline: 'No connection. Check your network and try again.',
     timeout: 'The server took too long to answer. Try again.',
     unauthorized: 'Sign in to continue.',
+    token_expired: 'That took too long. Try again.',
     invalid_code: 'That code is wrong or has expired.',
     invalid_link: 'That link has expired or was already used. Ask for a new one.',
     invalid_door_key: 'That key opens no door. Check it or make a new one.',

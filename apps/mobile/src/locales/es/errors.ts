@@ -7,6 +7,7 @@ export const errors: Translation<typeof source> = {
     offline: 'No hay conexión. Comprueba la red y vuelve a intentarlo.',
     timeout: 'El servidor ha tardado demasiado. Vuelve a intentarlo.',
     unauthorized: 'Inicia sesión para continuar.',
+    token_expired: 'Ha tardado demasiado. Vuelve a intentarlo.',
     invalid_code: 'El código es incorrecto o ha caducado.',
     invalid_link: 'El enlace ha caducado o ya se ha usado. Pide otro.',
     invalid_door_key: 'Esa clave no abre ninguna puerta. Compruébala o crea otra.',

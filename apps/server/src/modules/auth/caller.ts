@@ -45,7 +45,8 @@ export function createCallerLookup({
   return async (token) => {
     const [signInId, expiry] = secrets.unseal('access', token);
     const tokenExpiresAt = Number(expiry);
-    const row = signInId && clock.now() < tokenExpiresAt && (await lookUp(signInId));
+    if (clock.now() >= tokenExpiresAt) throw new Refusal('token_expired');
+    const row = signInId && (await lookUp(signInId));
     if (!row) throw new Refusal('unauthorized');
     return { ...row, tokenExpiresAt };
   };
