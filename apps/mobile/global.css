@@ -20,6 +20,13 @@ textarea:focus-visible {
   outline-color: theme('colors.brand');
 }
 
+/* A switch's input lies over its drawing, so the ring goes around it. */
+input[role='switch']:focus-visible {
+  border-radius: 9999px;
+  outline-offset: 4px;
+  box-shadow: none !important;
+}
+
 /* Tailwind's reset would win over `placeholderTextColor`, with a grey too light to read. */
 input::placeholder,
 textarea::placeholder {

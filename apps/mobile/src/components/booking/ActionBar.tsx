@@ -87,6 +87,7 @@ export function ActionBar({ session }: { session: ScheduledClass }): ReactElemen
             title={t('booking.confirm.book')}
             message={warning}
             confirmLabel={button?.label ?? t('booking.action.book')}
+            cancelLabel={t('booking.confirm.notNow')}
             onConfirm={sendBooking}
             onClose={() => setAsking(false)}
           />

@@ -37,6 +37,7 @@ export const booking: Translation<typeof source> = {
   },
   confirm: {
     book: 'Abans de reservar',
+    notNow: 'Ara no',
     cancel: 'Vols cancel·lar aquesta reserva?',
     cancelHint: 'La teva plaça passarà a la següent persona que la vulgui.',
     leave: 'Vols sortir de la llista d’espera?',

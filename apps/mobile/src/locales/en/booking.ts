@@ -34,6 +34,7 @@ export const booking = {
   },
   confirm: {
     book: 'Before you book',
+    notNow: 'Not now',
     cancel: 'Cancel this booking?',
     cancelHint: 'Your place goes to the next person who wants it.',
     leave: 'Leave the waitlist?',

@@ -37,6 +37,7 @@ export const booking: Translation<typeof source> = {
   },
   confirm: {
     book: 'Antes de reservar',
+    notNow: 'Ahora no',
     cancel: '¿Cancelar esta reserva?',
     cancelHint: 'Tu plaza pasará a la siguiente persona que la quiera.',
     leave: '¿Salir de la lista de espera?',
