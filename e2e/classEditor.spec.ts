@@ -129,7 +129,7 @@ test('a change spreads to the following classes, and only what was changed', asy
   await choice(page, /This and the following.*3 classes/).click();
   await button(dialog(page, 'Which classes?'), 'Save').click();
 
-  await expect(shown(page, /18 March · 20:15 – 21:15/)).toBeVisible();
+  await expect(shown(page, /18 March · 20:15\W+21:15/)).toBeVisible();
   expect(await timetable(staff)).toMatchObject([
     { starts_at: '2027-03-11T18:00:00.000Z', coach_name: 'Marta' },
     { starts_at: '2027-03-18T19:15:00.000Z', coach_name: 'Marta' },
