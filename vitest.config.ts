@@ -15,6 +15,8 @@ export default defineConfig(({ mode }) => ({
   test: {
     include: SUITES[mode],
     globalSetup: ['apps/server/test/support/global-setup.ts'],
+    // By default a machine with two cores would run one file at a time.
+    maxWorkers: '100%',
     // No test asserts a duration; these only end one that hangs.
     testTimeout: 120_000,
     hookTimeout: 120_000,
