@@ -53,4 +53,5 @@ jest.mock('@services/live.service');
 jest.mock('@routes/deferred', () => ({
   deferred: (name) => (props) =>
     require('react').createElement(require('@screens/deferred')[name], props),
+  useDeferredScreens: () => undefined,
 }));

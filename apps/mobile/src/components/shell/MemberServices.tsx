@@ -6,6 +6,7 @@ import { useMeSync } from '@hooks/useMe';
 import { usePush } from '@hooks/usePush';
 import { useReminders } from '@hooks/useReminders';
 import { useScheduleSync } from '@hooks/useScheduleSync';
+import { useDeferredScreens } from '@routes/deferred';
 
 /** Work that runs, whatever the screen, while a member is signed in and past the lock. */
 export function MemberServices(): null {
@@ -17,5 +18,6 @@ export function MemberServices(): null {
   useOpenPayments();
   usePush();
   useReminders();
+  useDeferredScreens();
   return null;
 }
