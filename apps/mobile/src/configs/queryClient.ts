@@ -5,6 +5,7 @@ import { onlineManager, QueryClient, type Query } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
+  Promisable,
 } from '@tanstack/react-query-persist-client';
 
 import { ApiError } from '@services/apiError';
@@ -65,8 +66,20 @@ function serialize(client: PersistedClient): string {
 
 const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'queries', serialize });
 
+let storedVersion = '';
+
+/** Every event of every query asks for a save, and writing weeks of classes takes several frames. */
+function persistIfChanged(client: PersistedClient): Promisable<void> {
+  const version = client.clientState.queries
+    .map(({ queryHash, state }) => [queryHash, state.dataUpdatedAt, state.dataUpdateCount])
+    .join();
+  if (version === storedVersion) return;
+  storedVersion = version;
+  return persister.persistClient(client);
+}
+
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister,
+  persister: { ...persister, persistClient: persistIfChanged },
   maxAge: KEEP_STORED_MS,
   buster: STORED_SHAPES,
   dehydrateOptions: { shouldDehydrateQuery: isWorthStoring },
