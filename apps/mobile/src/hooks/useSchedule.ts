@@ -28,8 +28,8 @@ export function weekQuery(monday: LocalDate): UseQueryOptions<ScheduleWeek> {
 }
 
 /** Only the screen in front follows a rush. One that comes back to the front catches up. */
-function useWhileInFront(): { subscribed: boolean; refetchOnWindowFocus: 'always' } {
-  return { subscribed: useIsFocused(), refetchOnWindowFocus: 'always' };
+function useWhileInFront(): { enabled: boolean; refetchOnWindowFocus: 'always' } {
+  return { enabled: useIsFocused(), refetchOnWindowFocus: 'always' };
 }
 
 export function useWeek(monday: LocalDate): UseQueryResult<ScheduleWeek> {

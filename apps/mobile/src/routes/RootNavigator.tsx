@@ -2,7 +2,9 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
+import { Scene } from '@components/navigation/Scene';
 import { MemberServices } from '@components/shell/MemberServices';
 import { colors } from '@constants/theme';
 import { useCenter } from '@hooks/useCenter';
@@ -21,6 +23,12 @@ const THEME: Theme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: colors.canvas, primary: colors.brand },
 };
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // Hiding what lies underneath is then left to `Scene`.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
@@ -43,15 +51,23 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ formatter: (options, route) => pageTitle(options?.title, route?.name) }}
       onReady={() => setCanNavigate(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen
+          name="Tabs"
+          component={TabNavigator}
+          layout={({ children }) => <Scene>{children}</Scene>}
+        />
         {stackRoutes.map(({ name, component, title, audience }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
             options={{ title: t(title) }}
-            layout={({ children }) => <Guard audience={audience}>{children}</Guard>}
+            layout={({ children }) => (
+              <Scene>
+                <Guard audience={audience}>{children}</Guard>
+              </Scene>
+            )}
           />
         ))}
       </Stack.Navigator>

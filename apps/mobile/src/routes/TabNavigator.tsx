@@ -1,10 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { TabBar } from '@components/navigation/TabBar';
+import { TabScene } from '@components/navigation/TabScene';
 import { useGate } from '@hooks/useGate';
 import { useSessionStore } from '@stores/session.store';
 
@@ -13,10 +12,8 @@ import { tabRoutes } from './table';
 
 const Tabs = createBottomTabNavigator();
 
-/** On the web a covered tab stays in the page, where the keyboard would still walk through it. */
-function TabScene({ children }: PropsWithChildren): ReactElement {
-  return <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>;
-}
+/** These are one frame away from the start. The others would fetch what may never be looked at. */
+const DRAWN_AHEAD = ['Access', 'Schedule', 'Profile'];
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
@@ -36,8 +33,7 @@ export function TabNavigator(): ReactElement {
             key={name}
             name={name}
             component={component}
-            // The door code is drawn ahead of time, so that it is one frame away from any tab.
-            options={{ title: t(title), lazy: name !== 'Access' }}
+            options={{ title: t(title), lazy: !DRAWN_AHEAD.includes(name) }}
             layout={({ children }) => (
               <TabScene>
                 <Guard audience={audience}>{children}</Guard>

@@ -18,6 +18,7 @@ const HOUR = 3_600_000;
 
 const plan = (first, last, kind = 'membership') => ({
   ...MEMBERSHIP,
+  id: first,
   kind,
   valid_from: `2027-${first}T00:00:00.000+01:00`,
   valid_to: `2027-${last}T23:59:59.999+01:00`,

@@ -1,12 +1,10 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 
-import { useConnectionStore } from '@stores/connection.store';
-
 import { api } from '../support/fakeApi';
-import { currentRoute, renderApp } from '../support/render';
+import { currentRoute, goOffline, renderApp } from '../support/render';
 import { POST } from './samples';
 
 jest.mock('expo-image-picker');
@@ -133,7 +131,7 @@ test('photos that the server has swept meanwhile are uploaded again', async () =
 test('offline, publishing is disabled with a notice', async () => {
   await compose('Grading day');
   await screen.findByText('11/1000 characters');
-  await act(async () => useConnectionStore.setState({ connected: false }));
+  await goOffline();
   expect(screen.getByText(/Your draft stays here/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
 });

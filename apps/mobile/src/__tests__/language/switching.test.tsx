@@ -2,12 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { i18n } from '@configs/i18n';
-import { queryClient } from '@configs/queryClient';
 import { useConnectionStore } from '@stores/connection.store';
 import { chooseLanguage, useLanguageStore } from '@stores/language.store';
 
 import { api } from '../support/fakeApi';
-import { hearLive, renderApp } from '../support/render';
+import { goOffline, hearLive, renderApp } from '../support/render';
 import { MEMBER } from '../support/samples';
 
 const sentLocales = () => api.requests('PATCH /me').map(({ body }) => body.locale);
@@ -22,8 +21,7 @@ test('without a choice on this phone, the profile’s language is used and nothi
 test('a choice made offline applies at once, and reaches the profile with the connection', async () => {
   await renderApp('preferences');
   await screen.findByText('Preferences');
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  act(() => useConnectionStore.setState({ connected: false }));
+  await goOffline();
   await userEvent.press(screen.getByTestId('language-ca'));
   expect(screen.getByText('Preferències')).toBeOnTheScreen();
   expect(sentLocales()).toEqual([]);

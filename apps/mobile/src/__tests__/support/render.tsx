@@ -5,8 +5,7 @@ import { Linking } from 'react-native';
 
 import { queryClient } from '@configs/queryClient';
 import { navigationRef } from '@routes/navigation';
-// Loaded now, since compiling them on a cold cache would outlast a wait in the first test.
-import '@screens/deferred';
+import * as deferredScreens from '@screens/deferred';
 import { listenLive } from '@services/live.service';
 import { beginSession, endSession, saveAccount } from '@services/session.service';
 import { useCenterStore } from '@stores/center.store';
@@ -19,6 +18,9 @@ import type { Account } from '@stores/session.store';
 import { App } from '../../App';
 import { api } from './fakeApi';
 import { CENTER, MEMBER, MEMBERSHIP, NOW, QR_SECRET } from './samples';
+
+// Loads them now, since compiling them on a cold cache would outlast a wait in the first test.
+Object.values(deferredScreens);
 
 // A wait ends as soon as its condition holds; the default second is too short on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
@@ -74,6 +76,13 @@ export const currentRoute = () => navigationRef.getCurrentRoute();
 /** The server says over the live connection that something changed. */
 export async function hearLive(topic: LiveTopic) {
   await act(async () => jest.mocked(listenLive).mock.lastCall?.[0].onTopic(topic));
+}
+
+/** Any late reply would show the app to be online, also one to a tab that is drawn ahead. */
+export async function goOffline() {
+  await waitFor(() => expect(api.requests('GET /purchases')).not.toEqual([]));
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  act(() => useConnectionStore.setState({ connected: false }));
 }
 
 afterEach(async () => {

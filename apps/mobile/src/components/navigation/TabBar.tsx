@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import type { Route } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ChoiceGroup } from '@components/ui/ChoiceGroup';
@@ -24,23 +25,25 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
+  const open = useCallback(
+    ({ key, name, params }: Route<string>) => {
+      const press = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+      if (!press.defaultPrevented) navigation.navigate(name, params);
+    },
+    [navigation],
+  );
+
   return (
     <View className="bg-white" style={[shadows.bar, { paddingBottom: insets.bottom }]}>
       <ChoiceGroup role="tablist" className={`${columns.regular} flex-row px-1`}>
-        {state.routes.map(({ key, name, params }, index) => (
+        {state.routes.map((route, index) => (
           <TabButton
-            key={key}
-            icon={ICONS[name] ?? 'ellipse'}
-            label={descriptors[key]?.options.title ?? name}
+            key={route.key}
+            route={route}
+            icon={ICONS[route.name] ?? 'ellipse'}
+            label={descriptors[route.key]?.options.title ?? route.name}
             selected={index === state.index}
-            onPress={() => {
-              const press = navigation.emit({
-                type: 'tabPress',
-                target: key,
-                canPreventDefault: true,
-              });
-              if (!press.defaultPrevented) navigation.navigate(name, params);
-            }}
+            onPress={open}
           />
         ))}
       </ChoiceGroup>

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import type { Route } from '@react-navigation/native';
+import { memo, useState, type ReactElement } from 'react';
 import { Animated, Platform, Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '@components/ui/Icon';
@@ -9,13 +10,20 @@ import { shadows } from '@constants/theme';
 const LABEL_SIZE = { fontSize: 11, lineHeight: 14 };
 
 interface Props {
+  route: Route<string>;
   icon: IconName;
   label: string;
   selected: boolean;
-  onPress: () => void;
+  onPress: (route: Route<string>) => void;
 }
 
-export function TabButton({ icon, label, selected, onPress }: Props): ReactElement {
+export const TabButton = memo(function TabButton({
+  route,
+  icon,
+  label,
+  selected,
+  onPress,
+}: Props): ReactElement {
   const [scale] = useState(() => new Animated.Value(1));
 
   function springTo(toValue: number): void {
@@ -27,7 +35,7 @@ export function TabButton({ icon, label, selected, onPress }: Props): ReactEleme
     <Pressable
       role="tab"
       aria-selected={selected}
-      onPress={onPress}
+      onPress={() => onPress(route)}
       onPressIn={() => springTo(0.85)}
       onPressOut={() => springTo(1)}
       className="web:select-none shrink grow items-center gap-[3px] rounded-2xl pb-[8px] pt-[7px] min-[400px]:basis-0"
@@ -51,4 +59,4 @@ export function TabButton({ icon, label, selected, onPress }: Props): ReactEleme
       </Text>
     </Pressable>
   );
-}
+});
