@@ -2,6 +2,16 @@
 @tailwind components;
 @tailwind utilities;
 
+/* What react-native-web's own Text does. */
+@layer base {
+  .bare-text {
+    position: relative;
+    text-align: start;
+    white-space: pre-wrap;
+    overflow-wrap: break-word;
+  }
+}
+
 body {
   background-color: theme('colors.canvas');
   -webkit-font-smoothing: antialiased;

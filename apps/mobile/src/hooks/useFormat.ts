@@ -8,8 +8,8 @@ import {
   type Named,
 } from '@center/core/language';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { i18n } from '@configs/i18n';
 import { useLocale } from '@stores/language.store';
 
 import { useCenter } from './useCenter';
@@ -25,7 +25,6 @@ const NEARBY_DAYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as c
 
 /** Formats in the reader's language and the center's zone. The object changes only with those. */
 export function useFormat(): Format {
-  const { t } = useTranslation();
   const locale = useLocale();
   const zone = useCenter().time_zone;
 
@@ -37,8 +36,8 @@ export function useFormat(): Format {
       relativeDay(moment, now) {
         const day = isLocalDate(moment) ? String(moment) : localDate(moment, zone);
         const nearby = NEARBY_DAYS[daysBetween(localDate(now, zone), day) + 1];
-        return nearby ? t(nearby) : formats.shortDay(day);
+        return nearby ? i18n.t(nearby, { lng: locale }) : formats.shortDay(day);
       },
     };
-  }, [locale, t, zone]);
+  }, [locale, zone]);
 }

@@ -1,5 +1,5 @@
 import { addDays, daysBetween, type LocalDate } from '@center/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +18,11 @@ interface Props {
   onToday: () => void;
 }
 
-export function WeekNavigator({ monday, onMove, onToday }: Props): ReactElement {
+export const WeekNavigator = memo(function WeekNavigator({
+  monday,
+  onMove,
+  onToday,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const sunday = addDays(monday, 6);
@@ -47,4 +51,4 @@ export function WeekNavigator({ monday, onMove, onToday }: Props): ReactElement 
       <IconButton icon="chevron-forward" label={t('schedule.nextWeek')} onPress={() => onMove(7)} />
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@constants/theme';
@@ -25,7 +25,7 @@ interface Props {
 }
 
 /** Decorative: the name is always written or announced beside it. */
-export function Avatar({ name, url, size = 40 }: Props): ReactElement {
+export const Avatar = memo(function Avatar({ name, url, size = 40 }: Props): ReactElement {
   return (
     <View
       aria-hidden
@@ -56,4 +56,4 @@ export function Avatar({ name, url, size = 40 }: Props): ReactElement {
       ) : null}
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { colors, type ColorName } from '@constants/theme';
@@ -13,10 +13,10 @@ interface Props {
 }
 
 /** Always decorative. Its box holds the space while the icon font loads. */
-export function Icon({ name, size = 20, color = 'ink' }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = 'ink' }: Props): ReactElement {
   return (
     <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
       <Ionicons name={name} size={size} color={colors[color]} />
     </View>
   );
-}
+});

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import type { TextProps } from 'react-native';
 
 import { colors, type ColorName } from '@constants/theme';
+
+import { BareText } from './BareText';
 
 const WEIGHTS = { regular: 'font-normal', semibold: 'font-semibold', bold: 'font-bold' };
 
@@ -15,10 +17,6 @@ const VARIANTS = {
   small: { size: 'text-sm', weight: 'regular', color: 'muted' },
   caption: { size: 'text-xs', weight: 'regular', color: 'muted' },
 } as const;
-
-const INKS = StyleSheet.create(
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-);
 
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
@@ -36,9 +34,9 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   return (
-    <NativeText
+    <BareText
       className={`font-sans ${VARIANTS[variant].size} ${WEIGHTS[weight]} ${className}`}
-      style={[INKS[color], style]}
+      style={[{ color: colors[color] }, style]}
       {...rest}
     />
   );

@@ -1,6 +1,6 @@
 import { addDays, weekStart, type LocalDate } from '@center/core';
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 
@@ -35,16 +35,19 @@ export function ScheduleScreen(): ReactElement {
   useNeighbouringWeeks(monday);
   useScrollToTop(scrollRef);
 
-  function move(days: number): void {
-    setChosenDay((chosen) => addDays(chosen ?? today, days));
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }
-
-  function showDay(date: LocalDate): void {
+  const move = useCallback(
+    (days: number) => {
+      setChosenDay((chosen) => addDays(chosen ?? today, days));
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    },
+    [today],
+  );
+  const showDay = useCallback((date: LocalDate) => {
     setChosenDay(date);
     setView('day');
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }
+  }, []);
+  const showToday = useCallback(() => setChosenDay(null), []);
 
   const choice = {
     view,
@@ -67,7 +70,7 @@ export function ScheduleScreen(): ReactElement {
             <Segmented label={t('schedule.view')} options={views} value={view} onChange={setView} />
           }
         >
-          <WeekNavigator monday={monday} onMove={move} onToday={() => setChosenDay(null)} />
+          <WeekNavigator monday={monday} onMove={move} onToday={showToday} />
           {view === 'day' && (
             <DatePager testID="week-strip" date={monday} step={7} onTurn={move} className="-my-1">
               {(date) => <WeekDays monday={date} selected={day} onSelect={showDay} />}
