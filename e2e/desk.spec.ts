@@ -15,7 +15,7 @@ test('reception sells to someone new, who finds the plan at their first sign-in'
   await expect(shown(page, '10 Mar – 8 Apr 2027')).toBeVisible();
   await button(page, 'Record sale · €49.90').click();
 
-  await expect(page.getByTestId('purchases')).toContainText(/Monthly · €49.90.*Card/);
+  await expect(page.getByTestId('member-purchases')).toContainText(/Monthly · €49.90.*Card/);
   const laia = await center.member('Laia', { email: 'laia@example.test', plan: null });
   const phone = await open(laia, 'access');
   await expect(phone.getByTestId('door-code')).toBeVisible();
@@ -43,7 +43,7 @@ test('a renewal queues, overlaps are refused, and a lost reply sells nothing twi
   await pressAndLoseReply(button(page, /Record sale/), '/staff/sales');
   await button(page, /Record sale/).click();
   await expect(page).toHaveURL(new RegExp(`staff/members/${ana.id}$`));
-  await expect(page.getByTestId('plans')).toContainText(/10 Mar – 8 Apr.*9 Apr – 8 May/);
+  await expect(page.getByTestId('member-plans')).toContainText(/10 Mar – 8 Apr.*9 Apr – 8 May/);
   expect((await ana.call('GET /purchases')).items).toHaveLength(2);
 });
 
@@ -57,7 +57,7 @@ test('a refund says who gives the money back, and ends the access', async ({ cen
   await expect(question).toContainText('give back the €49.90 at the desk (Cash)');
   await button(question, 'Refund').click();
 
-  await expect(page.getByTestId('purchases')).toContainText('Refunded');
+  await expect(page.getByTestId('member-purchases')).toContainText('Refunded');
   await expect(button(page, 'Check in')).toBeHidden();
   expect((await ana.call('GET /bookings')).items).toMatchObject([{ status: 'cancelled' }]);
 });

@@ -20,7 +20,7 @@ export function PurchasesCard({ purchases }: { purchases: Purchase[] }): ReactEl
   const [refunding, setRefunding] = useState<Purchase>();
 
   return (
-    <Card testID="purchases">
+    <Card testID="member-purchases">
       <SectionTitle title={t('desk.file.purchases')} />
       {purchases.slice(0, limit).map((purchase) => {
         const { id, product, amount_cents, method, status, created_at } = purchase;

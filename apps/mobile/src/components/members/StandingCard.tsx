@@ -44,7 +44,7 @@ export function StandingCard({
   }
 
   return (
-    <Card testID="plans">
+    <Card testID="member-plans">
       <MemberRow member={profile} />
       <View className="bg-line h-px" />
       <PlanRows entitlements={entitlements} empty={ended ?? t('desk.file.noPlan')} />

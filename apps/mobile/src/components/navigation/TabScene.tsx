@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
-import { useDeferredValue, type PropsWithChildren, type ReactElement } from 'react';
+import { useDeferredValue, useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import { useGate } from '@hooks/useGate';
 
@@ -13,5 +13,9 @@ export function TabScene({ children }: PropsWithChildren): ReactElement {
   const gate = useGate();
   const isDrawnAhead = useDeferredValue(!isRestoring && !gate, false);
 
-  return <Scene>{(isFocused || isDrawnAhead) && children}</Scene>;
+  // A tab that is opened and covered again before its turn comes must keep its state.
+  const [wasOpened, setOpened] = useState(isFocused);
+  if (isFocused && !wasOpened) setOpened(true);
+
+  return <Scene>{(wasOpened || isDrawnAhead) && children}</Scene>;
 }

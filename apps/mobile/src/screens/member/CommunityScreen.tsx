@@ -32,11 +32,9 @@ export function CommunityScreen(): ReactElement {
       data={posts}
       pages={feed}
       onRefresh={feed.refetch}
-      // Posts are tall and hold photos, so they are built one a frame and few are kept mounted.
+      // Posts are tall and hold photos, so fewer than usual are kept mounted.
       initialNumToRender={4}
-      maxToRenderPerBatch={1}
-      updateCellsBatchingPeriod={16}
-      windowSize={5}
+      windowSize={7}
       renderItem={({ item }) => <PostCard post={item} />}
       ListEmptyComponent={
         isLocked ? (
