@@ -1,10 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, FlatList, View, type FlatListProps } from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  InteractionManager,
+  Platform,
+  View,
+  type FlatListProps,
+} from 'react-native';
 
 import { colors, columns } from '@constants/theme';
 
 import { PullToRefresh } from './PullToRefresh';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
+
+// With a deadline, react-native-web adds rows on a timer. Without one it waits for the browser to
+// be idle, which it is not while someone scrolls against the end of the list.
+if (Platform.OS === 'web') InteractionManager.setDeadline(5);
 
 interface Props<Item> extends FrameProps, Omit<FlatListProps<Item>, 'onRefresh'> {
   /** What stands above the rows and scrolls with them, such as a `ListHeader`. */
@@ -17,6 +28,11 @@ interface Props<Item> extends FrameProps, Omit<FlatListProps<Item>, 'onRefresh'>
     fetchNextPage: () => Promise<unknown>;
   };
   onRefresh?: () => Promise<unknown>;
+}
+
+/** Not a flex gap: with an offset that falls between two rows, the list starts again from its first. */
+function RowGap(): ReactElement {
+  return <View className="h-3" />;
 }
 
 /** A `Screen` whose content is a virtualised list. */
@@ -32,12 +48,15 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame header={header} footer={footer} testID={testID}>
       <FlatList
-        contentContainerClassName={`${columns.regular} grow gap-3 p-4`}
+        contentContainerClassName={`${columns.regular} grow p-4`}
+        ItemSeparatorComponent={RowGap}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-        ListHeaderComponent={children ? <View className="gap-3">{children}</View> : null}
+        ListHeaderComponent={children ? <View className="gap-3 pb-3">{children}</View> : null}
         ListFooterComponent={
-          pages?.isFetchingNextPage ? <ActivityIndicator aria-hidden color={colors.brand} /> : null
+          pages?.isFetchingNextPage ? (
+            <ActivityIndicator className="mt-3" aria-hidden color={colors.brand} />
+          ) : null
         }
         onEndReached={
           pages?.hasNextPage && !pages.isFetching ? () => void pages.fetchNextPage() : null

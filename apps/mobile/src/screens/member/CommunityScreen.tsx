@@ -32,8 +32,9 @@ export function CommunityScreen(): ReactElement {
       data={posts}
       pages={feed}
       onRefresh={feed.refetch}
-      // Posts are tall and hold photos, so fewer than usual are kept mounted.
+      // Posts are tall and hold photos, so fewer than usual are built at once and kept mounted.
       initialNumToRender={4}
+      maxToRenderPerBatch={2}
       windowSize={7}
       renderItem={({ item }) => <PostCard post={item} />}
       ListEmptyComponent={
