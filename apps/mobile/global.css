@@ -2,8 +2,48 @@
 @tailwind components;
 @tailwind utilities;
 
-/* What react-native-web's own Text does. */
+/* What makes the plain elements of components/ui behave as a phone's views do. */
 @layer base {
+  * {
+    box-sizing: border-box;
+    border: 0 solid;
+  }
+
+  button,
+  input,
+  textarea {
+    margin: 0;
+    padding: 0;
+    background: none;
+    color: inherit;
+    font: inherit;
+  }
+
+  button:enabled {
+    cursor: pointer;
+  }
+
+  .view {
+    position: relative;
+    display: flex;
+    flex-direction: column;
+    flex-shrink: 0;
+    align-content: flex-start;
+    align-items: stretch;
+    min-width: 0;
+    min-height: 0;
+  }
+
+  .icon {
+    position: relative;
+    flex: none;
+    width: 1em;
+    height: 1em;
+    font: 1em / 1 Ionicons;
+    text-align: center;
+    user-select: none;
+  }
+
   .bare-text {
     position: relative;
     text-align: start;
@@ -13,6 +53,9 @@
 }
 
 body {
+  margin: 0;
+  font: 1rem / 1.5 theme('fontFamily.sans');
+  text-size-adjust: 100%;
   background-color: theme('colors.canvas');
   -webkit-font-smoothing: antialiased;
   -webkit-tap-highlight-color: transparent;
@@ -35,10 +78,4 @@ input[role='switch']:focus-visible {
   border-radius: 9999px;
   outline-offset: 4px;
   box-shadow: none !important;
-}
-
-/* Tailwind's reset would win over `placeholderTextColor`, with a grey too light to read. */
-input::placeholder,
-textarea::placeholder {
-  color: theme('colors.placeholder');
 }

@@ -16,6 +16,15 @@ module.exports = {
   content: ['./src/**/*.tsx', './src/constants/*.ts', '!./src/__tests__'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // By default, Tailwind has a browser work out some fifty variables for every element, and for its
+  // ::before and ::after. global.css has the few resets that the app needs.
+  experimental: { optimizeUniversalDefaults: (process.env.NATIVEWIND_OS ?? 'web') === 'web' },
+  corePlugins: {
+    preflight: false,
+    backgroundOpacity: false,
+    borderOpacity: false,
+    textOpacity: false,
+  },
   theme: {
     colors,
     spacing: inPixels(defaults.spacing),

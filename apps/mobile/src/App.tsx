@@ -10,6 +10,8 @@ import { UpdateBanner } from '@components/shell/UpdateBanner';
 import { Toaster } from '@components/ui/Toaster';
 import { watchDevice } from '@configs/deviceSignals';
 import { persistOptions, queryClient } from '@configs/queryClient';
+import { DisciplineLooksProvider } from '@contexts/DisciplineLooks';
+import { WordingProvider } from '@contexts/Wording';
 import { useCenterSync } from '@hooks/useCenter';
 import { useStartup } from '@hooks/useStartup';
 import { RootNavigator } from '@routes/RootNavigator';
@@ -21,7 +23,9 @@ function Restored(): ReactElement {
   return (
     <ErrorBoundary>
       <UpdateBanner />
-      <RootNavigator />
+      <DisciplineLooksProvider>
+        <RootNavigator />
+      </DisciplineLooksProvider>
     </ErrorBoundary>
   );
 }
@@ -32,8 +36,11 @@ export function App(): ReactNode {
     <SafeAreaProvider>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
         <StatusBar style="dark" />
-        <Restored />
-        <Toaster />
+        <WordingProvider>
+          {' '}
+          <Restored />
+          <Toaster />
+        </WordingProvider>
       </PersistQueryClientProvider>
     </SafeAreaProvider>
   );

@@ -9,7 +9,7 @@ export function useReturnFocus(): void {
     useCallback(() => {
       if (document.activeElement?.role !== 'tab') exit.current?.focus({ preventScroll: true });
       return () => {
-        exit.current = document.querySelector<HTMLElement>('[role=button]:focus-visible');
+        exit.current = document.querySelector<HTMLElement>('button:not([role]):focus-visible');
       };
     }, []),
   );

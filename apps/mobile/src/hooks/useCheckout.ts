@@ -9,9 +9,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
+import { useWording } from '@contexts/Wording';
 import type { Billing, Listing } from '@gateways/billing';
 import { localBilling } from '@gateways/localBilling';
 import { storeBilling } from '@gateways/storeBilling';
@@ -83,7 +83,7 @@ export function useCheckout(): UseMutationResult<
 
 /** Looks for open payments at launch and in the foreground, and keeps trying while one is held. */
 export function useOpenPayments(): void {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const client = useQueryClient();
   const billing = useBilling();
   const profileId = useMe().id;

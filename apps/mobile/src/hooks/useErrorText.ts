@@ -1,6 +1,6 @@
 import type { RefusalCode, ValidationKey } from '@center/core/contracts';
-import { useTranslation } from 'react-i18next';
 
+import { useWording } from '@contexts/Wording';
 import { errors } from '@locales/en/errors';
 import { ApiError } from '@services/apiError';
 
@@ -14,7 +14,7 @@ function isFieldError(error: unknown): error is ValidationKey {
 
 /** Words for a failed request or a form's validation key, in the reader's language. */
 export function useErrorText(): (error: unknown) => string {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (error) => {
     if (isFieldError(error)) return t(`errors.field.${error}`);
     // A newer server can refuse with a code that this version has never heard of.

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWording } from '@contexts/Wording';
 import { biometrics, type BiometricSupport, type BiometricVerdict } from '@gateways/biometrics';
 import { saveAccount } from '@services/session.service';
 import { useSessionStore } from '@stores/session.store';
@@ -11,7 +11,7 @@ import { useUpdateMe } from './useMe';
 const UNLOCK_TRIES = 3;
 
 function usePrompt(): () => Promise<BiometricVerdict> {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return () => biometrics.ask(t('lock.prompt'), t('common.cancel'));
 }
 

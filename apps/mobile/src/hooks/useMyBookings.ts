@@ -8,8 +8,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
+import { useWording } from '@contexts/Wording';
 import { ApiError } from '@services/apiError';
 import { bookingsService } from '@services/bookings.service';
 import { standingOf, hasEnded } from '@utils/standing';
@@ -77,7 +77,7 @@ function useBookingChange(
 
 /** Takes a class's id. */
 export function useBookClass(): UseMutationResult<Booking, Error, string> {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return useBookingChange(bookingsService.book, ({ waitlist_pos: position }) =>
     position
       ? showToast(t('booking.done.waitlisted', { position }), 'info')
@@ -87,6 +87,6 @@ export function useBookClass(): UseMutationResult<Booking, Error, string> {
 
 /** Takes a booking's id. */
 export function useCancelBooking(): UseMutationResult<Booking, Error, string> {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return useBookingChange(bookingsService.cancel, () => showToast(t('booking.done.cancelled')));
 }

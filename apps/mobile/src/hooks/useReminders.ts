@@ -1,14 +1,13 @@
 import { HOUR, toMillis } from '@center/core';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useDisciplineLook } from '@contexts/DisciplineLooks';
+import { useWording } from '@contexts/Wording';
 import { push } from '@gateways/push';
 import type { Reminder } from '@gateways/pushGateway';
 import { serverNow } from '@stores/clock.store';
 import { useSessionStore } from '@stores/session.store';
 
-import { useDisciplineLook } from './useDisciplines';
-import { useFormat } from './useFormat';
 import { useMe } from './useMe';
 import { useUpcomingBookings } from './useMyBookings';
 import { usePushPermission } from './usePush';
@@ -27,8 +26,7 @@ useSessionStore.subscribe(({ profile }, before) => {
 
 /** Keeps one local reminder, an hour ahead, for each class in which the member has a place. */
 export function useReminders(): void {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const lookOf = useDisciplineLook();
   const bookings = useUpcomingBookings().data;
   const isAllowed = usePushPermission().data === true;

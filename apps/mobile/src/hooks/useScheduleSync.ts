@@ -2,7 +2,6 @@ import { addDays, weekStart } from '@center/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useDisciplines } from './useDisciplines';
 import { useUpcomingBookings } from './useMyBookings';
 import { weekQuery } from './useSchedule';
 import { useToday } from './useToday';
@@ -12,7 +11,6 @@ export function useScheduleSync(): void {
   const client = useQueryClient();
   const monday = weekStart(useToday());
   const { dataUpdatedAt: bookingsUpdatedAt } = useUpcomingBookings();
-  useDisciplines();
 
   useEffect(() => {
     for (const days of [0, 7]) void client.prefetchQuery(weekQuery(addDays(monday, days)));

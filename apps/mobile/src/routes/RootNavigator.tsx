@@ -1,12 +1,12 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Scene } from '@components/navigation/Scene';
 import { MemberServices } from '@components/shell/MemberServices';
 import { colors } from '@constants/theme';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
 import { useGate } from '@hooks/useGate';
 import { useSessionStore } from '@stores/session.store';
@@ -31,7 +31,7 @@ const SCREEN_OPTIONS = {
 } as const;
 
 export function RootNavigator(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const center = useCenter();
   const gate = useGate();
   const memberId = useSessionStore(({ profile }) => profile?.id);

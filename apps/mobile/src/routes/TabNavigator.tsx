@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '@components/navigation/TabBar';
 import { TabScene } from '@components/navigation/TabScene';
+import { useWording } from '@contexts/Wording';
 import { useGate } from '@hooks/useGate';
 import { useSessionStore } from '@stores/session.store';
 
@@ -16,7 +16,7 @@ const Tabs = createBottomTabNavigator();
 const DRAWN_AHEAD = ['Access', 'Schedule', 'Profile'];
 
 export function TabNavigator(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const gate = useGate();
   // Until someone has signed in, a link to the staff tab may yet turn out to be theirs.
   const isMember = useSessionStore(({ profile }) => profile?.role === 'member');

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@components/ui/EmptyState';
 import { Screen } from '@components/ui/Screen';
+import { useWording } from '@contexts/Wording';
 import { resetNavigation } from '@routes/navigation';
 
 export function MissingScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen>
       <EmptyState

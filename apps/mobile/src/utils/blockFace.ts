@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 
 import type { IconName } from '@components/ui/Icon';
 import { colors, type ColorName } from '@constants/theme';
-import type { DisciplineLook } from '@hooks/useDisciplines';
+import type { DisciplineLook } from '@contexts/DisciplineLooks';
 
 import { isOver, standingOf, type Standing } from './standing';
 import type { GridBlock } from './weekLayout';
@@ -53,22 +53,9 @@ function shortName(name: string): string {
   return letters.slice(0, letters.length > 4 ? 3 : 4).join('');
 }
 
-const placesTexts = new WeakMap<TFunction, Record<string, { whole: string; brief: string }>>();
-
-/** Translating is the dearest part of a block, and a week repeats the same few counts. */
-function placesText(session: ScheduledClass, t: TFunction): { whole: string; brief: string } {
-  const { spots_left: free, capacity } = session;
-  const known = placesTexts.get(t) ?? {};
-  placesTexts.set(t, known);
-  return (known[`${free}/${capacity}`] ??= {
-    whole: t('schedule.free', { free, capacity }),
-    brief: free === 0 ? t('schedule.full') : t('schedule.freeShort', { free }),
-  });
-}
-
 function classFace(session: ScheduledClass, roomy: boolean, context: FaceContext): BlockFace {
   const { t, format, lookOf, now } = context;
-  const { starts_at, my_booking } = session;
+  const { starts_at, my_booking, spots_left: free, capacity } = session;
   const look = lookOf(session.discipline_id);
   const over = isOver(session, now);
   const shades = over ? GREY : look;
@@ -78,14 +65,14 @@ function classFace(session: ScheduledClass, roomy: boolean, context: FaceContext
   const color = filled ? colors.white : shades.ink;
 
   const time = format.time(starts_at);
-  const places = placesText(session, t);
+  const brief = free === 0 ? t('schedule.full') : t('schedule.freeShort', { free });
   const state =
     standing === 'open'
-      ? places.whole
+      ? t('schedule.free', { free, capacity })
       : t(`schedule.standing.${standing}`, { position: my_booking?.waitlist_pos ?? 1 });
   const name = roomy ? look.name : shortName(look.name);
   const lines: Line[] = [{ text: name, color, bold: true, struck: standing === 'cancelled' }];
-  if (standing === 'open') lines.push({ text: roomy ? places.whole : places.brief, color });
+  if (standing === 'open') lines.push({ text: roomy ? state : brief, color });
   if (roomy) lines.push({ text: time, color });
 
   return {

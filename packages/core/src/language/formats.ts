@@ -1,3 +1,4 @@
+import { localDate, localTime, type LocalDate } from '../rules/time';
 import type { Locale } from './locale';
 
 /** Epoch milliseconds, an ISO instant, or a local date such as '2027-04-06'. */
@@ -35,22 +36,24 @@ export const LOCALE_TAGS: Record<Locale, string> = { es: 'es-ES', ca: 'ca-ES', e
 /** No-break spaces alone would still let a line end at the dash, so a word joiner follows it. */
 const UNBROKEN_DASH = '\u00a0–\u2060\u00a0';
 
-export function isLocalDate(moment: Moment): boolean {
-  return typeof moment === 'string' && moment.length === 10;
+/** The date at the center. */
+export function dateOf(moment: Moment, zone: string): LocalDate {
+  return typeof moment === 'string' && moment.length === 10 ? moment : localDate(moment, zone);
 }
 
-/** Building an Intl formatter costs far more than using one, so each is made once, on first use. */
+/** Intl is slow to build and to use, so each formatter is made when needed and asked once per date. */
 function dateFormat(
   locale: Locale,
   zone: string,
   options: Intl.DateTimeFormatOptions,
 ): (moment: Moment) => string {
-  const byZone: Record<string, Intl.DateTimeFormat> = {};
+  let formatter: Intl.DateTimeFormat | undefined;
+  const byDate: Record<LocalDate, string> = {};
   return (moment) => {
+    const date = dateOf(moment, zone);
     // A local date parses as midnight UTC, and reading it in UTC gives that same day back.
-    const timeZone = isLocalDate(moment) ? 'UTC' : zone;
-    byZone[timeZone] ??= new Intl.DateTimeFormat(LOCALE_TAGS[locale], { ...options, timeZone });
-    return byZone[timeZone].format(new Date(moment));
+    formatter ??= new Intl.DateTimeFormat(LOCALE_TAGS[locale], { ...options, timeZone: 'UTC' });
+    return (byDate[date] ??= formatter.format(new Date(date)));
   };
 }
 
@@ -64,7 +67,7 @@ function createFormats(locale: Locale, zone: string): Formats {
   const date = format({ day: 'numeric', month: 'long', year: 'numeric' });
   const month = format({ month: 'long', year: 'numeric' });
   const year = format({ year: 'numeric' });
-  const time = format({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
+  const time = (moment: Moment): string => localTime(moment, zone);
   const euros = new Intl.NumberFormat(LOCALE_TAGS[locale], { style: 'currency', currency: 'EUR' });
 
   return {

@@ -10,18 +10,22 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const OFFSET_STEP = 15 * MINUTE;
-const OFFSETS_KEPT = 20_000;
+const DAYS_KEPT = 10_000;
 
-/** Asking Intl for an offset is slow, above all on Hermes, and offsets change on quarter hours. */
+/** Asking Intl for an offset is slow, above all on Hermes, and on most days it does not change. */
 class RememberingZone extends IANAZone {
-  private readonly offsets = new Map<number, number>();
+  private readonly byDay = new Map<number, number>();
 
   override offset(at: number): number {
-    const step = Math.floor(at / OFFSET_STEP);
-    if (this.offsets.size > OFFSETS_KEPT) this.offsets.clear();
-    const offset = this.offsets.get(step) ?? super.offset(step * OFFSET_STEP);
-    this.offsets.set(step, offset);
+    const day = Math.floor(at / DAY);
+    const offset = this.offsetAsDayBegins(day);
+    return offset === this.offsetAsDayBegins(day + 1) ? offset : super.offset(at);
+  }
+
+  private offsetAsDayBegins(day: number): number {
+    if (this.byDay.size > DAYS_KEPT) this.byDay.clear();
+    const offset = this.byDay.get(day) ?? super.offset(day * DAY);
+    this.byDay.set(day, offset);
     return offset;
   }
 }

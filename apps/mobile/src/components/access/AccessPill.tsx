@@ -1,9 +1,9 @@
 import type { AccessStatus } from '@center/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@components/ui/Pill';
 import type { Tone } from '@constants/theme';
+import { useWording } from '@contexts/Wording';
 
 type State = AccessStatus<unknown>['state'];
 
@@ -17,6 +17,6 @@ const TONES: Record<State, Tone> = {
 };
 
 export function AccessPill({ state }: { state: State }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return <Pill testID="access-status" tone={TONES[state]} label={t(`access.status.${state}`)} />;
 }

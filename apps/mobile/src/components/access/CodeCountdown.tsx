@@ -1,15 +1,15 @@
 import { DOOR_WINDOW_MS, SECOND } from '@center/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
 
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
 import { colors } from '@constants/theme';
+import { useWording } from '@contexts/Wording';
 import { useNow } from '@hooks/useNow';
 
 export function CodeCountdown(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const now = useNow(SECOND);
   const seconds = Math.ceil((DOOR_WINDOW_MS - (now % DOOR_WINDOW_MS)) / SECOND);
   return (

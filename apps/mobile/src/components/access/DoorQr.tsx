@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
 import { colors } from '@constants/theme';
+import { useWording } from '@contexts/Wording';
 import { brighten } from '@gateways/brightness';
 import { stayAwake } from '@gateways/stayAwake';
 import { useWhileShown } from '@hooks/useWhileShown';
@@ -28,7 +29,7 @@ function useModuleSize(): number {
 }
 
 export function DoorQr({ code }: { code: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const moduleSize = useModuleSize();
   const isFocused = useIsFocused();
   useWhileShown(brighten);

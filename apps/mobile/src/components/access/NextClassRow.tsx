@@ -1,14 +1,14 @@
 import type { BookedClass } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
+import { useWording } from '@contexts/Wording';
 import { useClassName } from '@hooks/useClassName';
 import { navigate } from '@routes/navigation';
 
 export function NextClassRow({ booking }: { booking: BookedClass }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { session, waitlist_pos: position } = booking;
   return (
     <Card flush>

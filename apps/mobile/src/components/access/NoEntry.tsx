@@ -1,8 +1,8 @@
 import type { AccessStatus } from '@center/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@components/ui/EmptyState';
+import { useWording } from '@contexts/Wording';
 import { useOnline } from '@hooks/useOnline';
 import { navigate } from '@routes/navigation';
 
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function NoEntry({ state }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const isOnline = useOnline();
   return (
     <EmptyState

@@ -2,14 +2,14 @@ import { localDate, type AccessStatus } from '@center/core';
 import type { Entitlement } from '@center/core/contracts';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@components/ui/Avatar';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
 import { colors } from '@constants/theme';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
-import { useFormat } from '@hooks/useFormat';
 import { useMe } from '@hooks/useMe';
 import { useToday } from '@hooks/useToday';
 
@@ -18,8 +18,7 @@ import { AccessPill } from './AccessPill';
 type Status = AccessStatus<Entitlement>;
 
 function PlanLine({ status }: { status: Exclude<Status, { state: 'none' }> }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const today = useToday();
   const zone = useCenter().time_zone;
   const { product, valid_from, valid_to } = status.entitlement;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ErrorState } from '@components/ui/ErrorState';
 import { Skeleton } from '@components/ui/Skeleton';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useAccessSync } from '@hooks/useAccess';
 
 /** Seen only between a sign-in and the first answer about the member's passes. */
 export function PassPending(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { error, refetch } = useAccessSync();
   if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
   return (

@@ -1,12 +1,12 @@
 import { SIGN_IN_CODE_DIGITS } from '@center/core';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@components/ui/Button';
 import { Field } from '@components/ui/Field';
 import { InlineError } from '@components/ui/InlineError';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useErrorText } from '@hooks/useErrorText';
 import { isBadInput, useRequestCode, useSignIn } from '@hooks/useSignIn';
 import { showToast } from '@utils/toast';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function CodeStep({ email, onChangeAddress }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const errorText = useErrorText();
   const [code, setCode] = useState('');
   const signIn = useSignIn();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/ui/Button';
 import { Field } from '@components/ui/Field';
 import { InlineError } from '@components/ui/InlineError';
 import { Text } from '@components/ui/Text';
+import { useWording } from '@contexts/Wording';
 import { useErrorText } from '@hooks/useErrorText';
 import { isBadInput, useRequestCode } from '@hooks/useSignIn';
 
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function EmailStep({ email, onChange, onSent }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const errorText = useErrorText();
   const request = useRequestCode();
   const isMistyped = isBadInput(request.error);

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandMark } from '@components/ui/BrandMark';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
 
 interface Props {
   title: string;

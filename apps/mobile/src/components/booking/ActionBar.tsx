@@ -1,16 +1,15 @@
 import type { ScheduledClass } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@components/ui/Button';
 import { ConfirmDialog } from '@components/ui/ConfirmDialog';
 import { Icon } from '@components/ui/Icon';
 import { InlineError } from '@components/ui/InlineError';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useBookingAction } from '@hooks/useBookingAction';
 import { useFlagFor } from '@hooks/useFlagFor';
-import { useFormat } from '@hooks/useFormat';
 import { useBookClass } from '@hooks/useMyBookings';
 import { useOnline } from '@hooks/useOnline';
 import { navigate } from '@routes/navigation';
@@ -20,8 +19,7 @@ import { CancelDialog } from './CancelDialog';
 
 /** Where I stand in a class, and the one thing I can do about it. */
 export function ActionBar({ session }: { session: ScheduledClass }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const online = useOnline();
   const book = useBookClass();
   const { action, now } = useBookingAction(session);

@@ -2,8 +2,6 @@ import { MINUTE } from '@center/core';
 import type { ClassDetail, ScheduledClass } from '@center/core/contracts';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
@@ -13,6 +11,8 @@ import { QueryView } from '@components/ui/QueryView';
 import { SectionTitle } from '@components/ui/SectionTitle';
 import { Skeleton } from '@components/ui/Skeleton';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useNow } from '@hooks/useNow';
 import { useOnline } from '@hooks/useOnline';
 import { navigate } from '@routes/navigation';
@@ -28,7 +28,7 @@ interface Props {
 }
 
 export function AttendeeCard({ session, detail }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const online = useOnline();
   const isPast = hasEnded(session, useNow(MINUTE));
   const taken = session.capacity - session.spots_left;

@@ -1,14 +1,14 @@
 import { inAttendeeOrder } from '@center/core';
 import type { Attendee, Face } from '@center/core/contracts';
 import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Avatar } from '@components/ui/Avatar';
 import { Button } from '@components/ui/Button';
 import { ListRow } from '@components/ui/ListRow';
 import { Pill } from '@components/ui/Pill';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useMe } from '@hooks/useMe';
 import { navigate } from '@routes/navigation';
 import { useLocale } from '@stores/language.store';
@@ -18,7 +18,7 @@ const FOLDED_ROWS = 6;
 const WORTH_FOLDING = 3;
 
 function MyRow(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { display_name, avatar_url, show_in_attendee_lists: visible } = useMe();
   return (
     <ListRow
@@ -32,7 +32,7 @@ function MyRow(): ReactElement {
 }
 
 const OtherRow = memo(function OtherRow({ display_name, avatar_url }: Face): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <View className="flex-row items-center gap-3">
       <Avatar name={display_name} url={avatar_url} />
@@ -44,7 +44,7 @@ const OtherRow = memo(function OtherRow({ display_name, avatar_url }: Face): Rea
 });
 
 export function AttendeeRows({ attendees }: { attendees: Attendee[] }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const locale = useLocale();
   const [unfolded, setUnfolded] = useState(false);
   const ordered = useMemo(() => inAttendeeOrder(attendees, locale), [attendees, locale]);

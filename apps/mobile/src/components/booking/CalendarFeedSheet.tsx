@@ -1,6 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { Banner } from '@components/ui/Banner';
@@ -11,11 +10,12 @@ import { QueryView } from '@components/ui/QueryView';
 import { Sheet } from '@components/ui/Sheet';
 import { Skeleton } from '@components/ui/Skeleton';
 import { Text } from '@components/ui/Text';
+import { useWording } from '@contexts/Wording';
 import { useCalendarFeed, useChangeCalendarFeed } from '@hooks/useCalendarFeed';
 import { useOnline } from '@hooks/useOnline';
 
 function NoLink(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const change = useChangeCalendarFeed();
   return (
     <>
@@ -32,7 +32,7 @@ function NoLink(): ReactElement {
 }
 
 function MyLink({ url }: { url: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const online = useOnline();
   const change = useChangeCalendarFeed();
   const [copied, setCopied] = useState(false);
@@ -85,7 +85,7 @@ function MyLink({ url }: { url: string }): ReactElement {
 }
 
 export function CalendarFeedSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const feed = useCalendarFeed();
   return (
     <Sheet visible title={t('booking.feed.title')} onClose={onClose}>

@@ -1,9 +1,9 @@
 import type { Booking, ClassSession } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@components/ui/ConfirmDialog';
 import { Text } from '@components/ui/Text';
+import { useWording } from '@contexts/Wording';
 import { useClassName } from '@hooks/useClassName';
 import { useCancelBooking } from '@hooks/useMyBookings';
 
@@ -15,7 +15,7 @@ interface Props {
 
 /** Asks before giving up a place or a turn on the waitlist, and then does it. */
 export function CancelDialog({ session, booking, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const name = useClassName(session);
   const cancel = useCancelBooking();
   const isWaiting = booking.status === 'waitlisted';

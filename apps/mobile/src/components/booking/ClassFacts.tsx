@@ -1,18 +1,18 @@
 import type { ScheduledClass } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Occupancy } from '@components/schedule/Occupancy';
 import { Card } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
 import { Text } from '@components/ui/Text';
-import { useDisciplineLook } from '@hooks/useDisciplines';
+import { View } from '@components/ui/View';
+import { useDisciplineLook } from '@contexts/DisciplineLooks';
+import { useWording } from '@contexts/Wording';
 
 const INSET = 'max-w-full grow basis-36 rounded-2xl bg-inset p-2';
 
 export function ClassFacts({ session }: { session: ScheduledClass }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { color } = useDisciplineLook()(session.discipline_id);
 
   return (

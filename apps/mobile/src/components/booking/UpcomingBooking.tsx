@@ -1,17 +1,16 @@
 import { actionOnBooking, SECOND } from '@center/core';
 import type { BookedClass } from '@center/core/contracts';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { ClassCard, openClass } from '@components/schedule/ClassCard';
 import { Button } from '@components/ui/Button';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useClassName } from '@hooks/useClassName';
 import { useFlagFor } from '@hooks/useFlagFor';
-import { useFormat } from '@hooks/useFormat';
 import { useNow } from '@hooks/useNow';
 import { useOnline } from '@hooks/useOnline';
 import { deadlineNote } from '@utils/actionFace';
@@ -22,8 +21,7 @@ const UNCLIPPED = { overflow: 'visible' } as const;
 
 /** A booking that a swipe to the left, or its button, offers to cancel. */
 export function UpcomingBooking({ booking }: { booking: BookedClass }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const online = useOnline();
   const { session } = booking;
   const name = useClassName(session);

@@ -1,11 +1,10 @@
 import { DAY, MINUTE, toMillis } from '@center/core';
 import type { Post } from '@center/core/contracts';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@components/ui/Avatar';
 import { ListRow } from '@components/ui/ListRow';
-import { useFormat } from '@hooks/useFormat';
+import { useWording } from '@contexts/Wording';
 import { useNow } from '@hooks/useNow';
 
 interface Props {
@@ -15,8 +14,7 @@ interface Props {
 
 /** Who wrote a post or a comment, and when. */
 export function Byline({ of: { author, created_at }, trailing }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const now = useNow(MINUTE);
   const isRecent = now - toMillis(created_at) < 7 * DAY;
   const day = isRecent ? format.relativeDay(created_at, now) : format.date(created_at);

@@ -2,20 +2,20 @@ import { commentInput } from '@center/core/contracts/community';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { DiscardGuard } from '@components/ui/DiscardGuard';
 import { FormField } from '@components/ui/FormField';
 import { IconButton } from '@components/ui/IconButton';
 import { InlineError } from '@components/ui/InlineError';
 import { OfflineNotice } from '@components/ui/OfflineNotice';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useAddComment } from '@hooks/useComments';
 import { useOnline } from '@hooks/useOnline';
 import { showToast } from '@utils/toast';
 
 export function CommentForm({ postId }: { postId: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const online = useOnline();
   const add = useAddComment(postId);
   const { control, handleSubmit, reset } = useForm({

@@ -1,18 +1,18 @@
 import type { PostComment } from '@center/core/contracts';
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@components/ui/Card';
 import { ConfirmDialog } from '@components/ui/ConfirmDialog';
 import { IconButton } from '@components/ui/IconButton';
 import { Text } from '@components/ui/Text';
+import { useWording } from '@contexts/Wording';
 import { useDeleteComment } from '@hooks/useComments';
 import { useMe } from '@hooks/useMe';
 
 import { Byline } from './Byline';
 
 function DeleteDialog({ id, onClose }: { id: string; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const remove = useDeleteComment(id, onClose);
   return (
     <ConfirmDialog
@@ -33,7 +33,7 @@ export const CommentRow = memo(function CommentRow({
 }: {
   comment: PostComment;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const me = useMe();
   const [isAsking, setAsking] = useState(false);
   const mayDelete = comment.profile_id === me.id || me.role === 'staff';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@components/ui/ConfirmDialog';
+import { useWording } from '@contexts/Wording';
 import { useSetHidden } from '@hooks/useModeration';
 import { showToast } from '@utils/toast';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function DecisionDialog({ id, decision, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const decide = useSetHidden(id, decision === 'hide', () => {
     showToast(t(`community.decision.${decision}.done`));
     onClose();

@@ -1,15 +1,15 @@
 import { MAX_POST_PHOTOS } from '@center/core';
-import { Image } from 'expo-image';
 import type { Dispatch, ReactElement, SetStateAction } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { PhotoSources } from '@components/photos/PhotoSources';
 import { Card } from '@components/ui/Card';
 import { IconButton } from '@components/ui/IconButton';
+import { Picture } from '@components/ui/Picture';
 import { Pill } from '@components/ui/Pill';
 import { SectionTitle } from '@components/ui/SectionTitle';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import type { PhotoPicker } from '@hooks/usePhotoPicker';
 
 interface Props {
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function DraftPhotos({ photos, onChange, picker, disabled }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const isFull = photos.length >= MAX_POST_PHOTOS;
   return (
     <Card>
@@ -35,11 +35,9 @@ export function DraftPhotos({ photos, onChange, picker, disabled }: Props): Reac
           {photos.map((uri, index) => (
             <View key={uri} testID="draft-photo" className="w-1/2 p-1 sm:w-1/4">
               <View className="bg-line aspect-[4/3] items-end overflow-hidden rounded-2xl p-1">
-                <Image
-                  source={uri}
-                  alt={t('community.photos.label', { number: index + 1, total: photos.length })}
-                  cachePolicy="memory"
-                  style={StyleSheet.absoluteFill}
+                <Picture
+                  uri={uri}
+                  label={t('community.photos.label', { number: index + 1, total: photos.length })}
                 />
                 <IconButton
                   icon="close"

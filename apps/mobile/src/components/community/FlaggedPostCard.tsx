@@ -1,11 +1,11 @@
 import type { FlaggedPost } from '@center/core/contracts';
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useOnline } from '@hooks/useOnline';
 
 import { DecisionDialog, type Decision } from './DecisionDialog';
@@ -16,7 +16,7 @@ export const FlaggedPostCard = memo(function FlaggedPostCard({
 }: {
   post: FlaggedPost;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const online = useOnline();
   const [decision, setDecision] = useState<Decision>();
   const isPending = post.reports.length > 0;

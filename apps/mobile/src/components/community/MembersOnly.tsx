@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@components/ui/EmptyState';
+import { useWording } from '@contexts/Wording';
 import { useOnline } from '@hooks/useOnline';
 import { navigate } from '@routes/navigation';
 
 /** What an account that has never held a plan sees in place of the community. */
 export function MembersOnly(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const online = useOnline();
   return (
     <EmptyState

@@ -1,12 +1,12 @@
 import type { Post } from '@center/core/contracts';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ConfirmDialog } from '@components/ui/ConfirmDialog';
 import type { IconName } from '@components/ui/Icon';
 import { IconButton } from '@components/ui/IconButton';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useMe } from '@hooks/useMe';
 import { useOnline } from '@hooks/useOnline';
 import { useDeletePost } from '@hooks/usePosts';
@@ -25,7 +25,7 @@ const ICONS: Record<Action, IconName> = {
 };
 
 function DeleteDialog({ id, onClose }: { id: string; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useNavigation();
   const remove = useDeletePost(id, () => {
     showToast(t('community.deleted'));
@@ -49,7 +49,7 @@ function DeleteDialog({ id, onClose }: { id: string; onClose: () => void }): Rea
 
 /** Authors delete, staff hide and restore, and everybody else reports. */
 export function PostActions({ post }: { post: Post }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const me = useMe();
   const online = useOnline();
   const [open, setOpen] = useState<Action>();

@@ -1,12 +1,12 @@
 import type { Post } from '@center/core/contracts';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@components/ui/Card';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useOnline } from '@hooks/useOnline';
 import { useLike } from '@hooks/usePosts';
 import { navigate } from '@routes/navigation';
@@ -16,7 +16,7 @@ import { PostContent } from './PostContent';
 const COUNTER = 'min-w-11 flex-row items-center gap-1.5 px-2';
 
 function LikeButton({ post }: { post: Post }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { liked, count, toggle } = useLike(post);
   const online = useOnline();
   const color = liked ? 'danger' : 'muted';
@@ -42,7 +42,7 @@ interface Props {
 }
 
 export const PostCard = memo(function PostCard({ post, whole }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Card testID="post">
       <PostContent post={post} whole={whole} />

@@ -1,11 +1,11 @@
 import type { Post } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Pill } from '@components/ui/Pill';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { navigate } from '@routes/navigation';
 
 import { Byline } from './Byline';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function PostContent({ post, whole }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const content = (
     <View className="gap-3">
       <Byline

@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { Picture } from '@components/ui/Picture';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { mediaUrl } from '@utils/mediaUrl';
 
 const USUAL_SHAPE = 4 / 3;
@@ -16,12 +16,7 @@ interface PhotoProps {
 function Thumbnail({ url, label }: PhotoProps): ReactElement {
   return (
     <View className="bg-line flex-1">
-      <Image
-        source={mediaUrl(url, 'small')}
-        alt={label}
-        cachePolicy="memory"
-        style={StyleSheet.absoluteFill}
-      />
+      <Picture uri={mediaUrl(url, 'small')} label={label} />
     </View>
   );
 }
@@ -30,13 +25,11 @@ function WholePhoto({ url, label }: PhotoProps): ReactElement {
   const [shape, setShape] = useState(USUAL_SHAPE);
   return (
     <View className="bg-inset overflow-hidden rounded-2xl" style={{ aspectRatio: shape }}>
-      <Image
-        source={mediaUrl(url, 'full')}
-        alt={label}
-        cachePolicy="memory"
-        contentFit="contain"
-        onLoad={({ source }) => setShape(Math.max(TALLEST_SHAPE, source.width / source.height))}
-        style={StyleSheet.absoluteFill}
+      <Picture
+        uri={mediaUrl(url, 'full')}
+        label={label}
+        fit="contain"
+        onShape={(own) => setShape(Math.max(TALLEST_SHAPE, own))}
       />
     </View>
   );
@@ -50,7 +43,7 @@ interface Props {
 
 /** The mosaic has one height whatever it holds, so a list does not jump as photos load. */
 export function PostPhotos({ urls, whole }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const Photo = whole ? WholePhoto : Thumbnail;
   const photos = urls.map((url, index) => (
     <Photo

@@ -2,15 +2,15 @@ import { reportInput } from '@center/core/contracts/community';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@components/ui/FormField';
 import { FormSheet } from '@components/ui/FormSheet';
+import { useWording } from '@contexts/Wording';
 import { useReportPost } from '@hooks/useModeration';
 import { showToast } from '@utils/toast';
 
 export function ReportSheet({ id, onClose }: { id: string; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(reportInput),
     defaultValues: { reason: '' },

@@ -1,14 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LanguagePicker } from '@components/language/LanguagePicker';
 import { Banner } from '@components/ui/Banner';
 import { BrandMark } from '@components/ui/BrandMark';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
 import { columns } from '@constants/theme';
+import { useWording } from '@contexts/Wording';
 import { stayAwake } from '@gateways/stayAwake';
 import { useCenter } from '@hooks/useCenter';
 import { useDoorTrouble, type Pairing } from '@hooks/useDoorPairing';
@@ -22,7 +23,7 @@ import { UsbScanner } from './UsbScanner';
 import { Viewfinder } from './Viewfinder';
 
 export function DoorReader({ pairing }: { pairing: Pairing }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { name } = useCenter();
   const { top, bottom } = useSafeAreaInsets();
   const trouble = useDoorTrouble(pairing);

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EntryFrame } from '@components/auth/EntryFrame';
 import { LanguagePicker } from '@components/language/LanguagePicker';
 import { Button } from '@components/ui/Button';
 import { Field } from '@components/ui/Field';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
 import { usePairDoor } from '@hooks/useDoorPairing';
 import { useErrorText } from '@hooks/useErrorText';
 
 export function PairingForm(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { mode } = useCenter();
   const errorText = useErrorText();
   const [key, setKey] = useState('');

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Avatar } from '@components/ui/Avatar';
 import { Icon, type IconName } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
 import { colors, type Tone } from '@constants/theme';
+import { useWording } from '@contexts/Wording';
 import type { ScanOutcome } from '@hooks/useDoorScans';
 
 const LOOKS: Record<ScanOutcome['result'], { tone: Tone; icon: IconName }> = {
@@ -19,7 +19,7 @@ const HEADLINE = { fontSize: 44, lineHeight: 52 };
 
 /** Fills the screen, to be read from the reception desk. */
 export function ScanAnswer({ outcome }: { outcome: ScanOutcome }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { tone, icon } = LOOKS[outcome.result];
   const member = 'member' in outcome ? outcome.member : null;
   const reason = 'reason' in outcome ? outcome.reason : outcome.result;

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@components/ui/ConfirmDialog';
 import { IconButton } from '@components/ui/IconButton';
+import { useWording } from '@contexts/Wording';
 import { useUnpairDoor } from '@hooks/useDoorPairing';
 
 export function UnpairButton(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [isAsking, setAsking] = useState(false);
   const unpair = useUnpairDoor();
   return (

@@ -1,12 +1,13 @@
 import { CameraView, type BarcodeSettings, type CameraType } from 'expo-camera';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@components/ui/Button';
 import { Icon } from '@components/ui/Icon';
 import { IconButton } from '@components/ui/IconButton';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useDoorCamera } from '@hooks/useDoorCamera';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
@@ -19,7 +20,7 @@ const CORNERS = [
 ];
 
 export function Viewfinder({ onScan }: { onScan: (payload: string) => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { state, turnOn, reportFailure } = useDoorCamera();
   const [facing, setFacing] = useState<CameraType>('front');
 

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Avatar } from '@components/ui/Avatar';
 import { Card } from '@components/ui/Card';
 import { IconButton } from '@components/ui/IconButton';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useWelcomeMessage } from '@hooks/useDashboard';
 import { useInbox } from '@hooks/useInbox';
 import { useMe } from '@hooks/useMe';
 import { navigate } from '@routes/navigation';
 
 export function Greeting(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { display_name, avatar_url } = useMe();
   const message = useWelcomeMessage();
   const unread = useInbox().data?.unread ?? 0;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
+import { useWording } from '@contexts/Wording';
 import { useIsNearCenter } from '@hooks/useNearby';
 import { navigate } from '@routes/navigation';
 
 export function NearbyShortcut(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   if (!useIsNearCenter()) return null;
   return (
     <Card testID="nearby-shortcut">

@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { BookedClassCard } from '@components/schedule/BookedClassCard';
 import { Card } from '@components/ui/Card';
@@ -9,12 +7,14 @@ import { ListRow } from '@components/ui/ListRow';
 import { QueryView } from '@components/ui/QueryView';
 import { SectionTitle } from '@components/ui/SectionTitle';
 import { SkeletonCards } from '@components/ui/Skeleton';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useTrainingStats } from '@hooks/useDashboard';
 import { useNextBooking, useUpcomingBookings } from '@hooks/useMyBookings';
 import { navigate } from '@routes/navigation';
 
 function NothingBooked(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { data, isPending } = useTrainingStats();
   if (isPending) return <SkeletonCards count={1} />;
   return (
@@ -30,7 +30,7 @@ function NothingBooked(): ReactElement {
 }
 
 export function NextClass(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const next = useNextBooking();
 
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@components/ui/Card';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
+import { useWording } from '@contexts/Wording';
 import { useOnline } from '@hooks/useOnline';
 import { navigate } from '@routes/navigation';
 
@@ -16,7 +16,7 @@ const SHORTCUTS = [
 ] as const;
 
 export function Shortcuts(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const online = useOnline();
 
   return (

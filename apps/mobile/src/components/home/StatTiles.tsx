@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@components/ui/Card';
 import { Icon } from '@components/ui/Icon';
 import { QueryView } from '@components/ui/QueryView';
 import { Skeleton } from '@components/ui/Skeleton';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useTrainingStats } from '@hooks/useDashboard';
 
 const TILES = [
@@ -16,7 +16,7 @@ const TILES = [
 ] as const;
 
 export function StatTiles(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Card flush className="p-3">
       <QueryView query={useTrainingStats()} skeleton={<Skeleton className="h-[104px]" />}>

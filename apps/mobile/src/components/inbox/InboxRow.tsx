@@ -1,13 +1,12 @@
 import type { InboxItem } from '@center/core/contracts';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@components/ui/Card';
 import { IconTile } from '@components/ui/IconTile';
 import { Pill } from '@components/ui/Pill';
 import { Text } from '@components/ui/Text';
-import { useFormat } from '@hooks/useFormat';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useNoticeText } from '@hooks/useInbox';
 
 import { CATEGORY_LOOKS } from './categoryLooks';
@@ -19,8 +18,7 @@ interface Props {
 }
 
 export const InboxRow = memo(function InboxRow({ item, now, onOpen }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const { title, body } = useNoticeText()(item.notice);
 
   return (

@@ -1,7 +1,6 @@
 import { LOCALES, type Locale } from '@center/core/language';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Image, Platform, View } from 'react-native';
+import { Image } from 'react-native';
 
 import caFlag from '@assets/flags/ca.png';
 import enFlag from '@assets/flags/en.png';
@@ -10,6 +9,8 @@ import { ChoiceGroup } from '@components/ui/ChoiceGroup';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { chooseLanguage, useLocale } from '@stores/language.store';
 
 /** Each is named in itself, so that it can be found from any other. */
@@ -22,7 +23,7 @@ const LANGUAGES = {
 const FLAG_SIZE = { width: 44, height: 33 };
 
 export function LanguagePicker(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const current = useLocale();
 
   return (
@@ -39,7 +40,7 @@ export function LanguagePicker(): ReactElement {
             aria-checked={selected}
             onPress={() => chooseLanguage(locale)}
             className={`grow basis-[4.5rem] items-center gap-1.5 rounded-2xl border-2 px-1 py-3 ${box}`}
-            {...(Platform.OS === 'web' ? { lang: locale } : { accessibilityLanguage: locale })}
+            lang={locale}
           >
             <View aria-hidden className="overflow-hidden rounded-md">
               <Image source={flag} style={FLAG_SIZE} />

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ErrorLine } from '@components/ui/ErrorLine';
 import { SwitchRow } from '@components/ui/SwitchRow';
+import { useWording } from '@contexts/Wording';
 import { useLockSetting } from '@hooks/useLock';
 
 export function BiometricSwitch(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { support, isEnabled, wasRefused, change } = useLockSetting();
   return (
     <>

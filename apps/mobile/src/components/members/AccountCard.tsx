@@ -1,10 +1,10 @@
 import type { Profile } from '@center/core/contracts';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
 import { SectionTitle } from '@components/ui/SectionTitle';
+import { useWording } from '@contexts/Wording';
 
 import { DemoteDialog, EraseDialog, PromoteDialog, ResetDialog } from './AccountDialogs';
 import { EmailSheet } from './EmailSheet';
@@ -20,7 +20,7 @@ const STEPS = {
 type Step = keyof typeof STEPS;
 
 export function AccountCard({ profile }: { profile: Profile }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [open, setOpen] = useState<Step>();
   const steps: Step[] = [
     'email',

@@ -1,10 +1,10 @@
 import type { Profile } from '@center/core/contracts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmWrite } from '@components/staff/ConfirmWrite';
 import { Banner } from '@components/ui/Banner';
+import { useWording } from '@contexts/Wording';
 import { useChangeMember, useEraseMember, useResetAccess } from '@hooks/useMembers';
 import { nameOf } from '@utils/members';
 
@@ -13,11 +13,11 @@ export interface AccountStepProps {
   onClose: () => void;
 }
 
-function useWording(
+function useDialogWords(
   step: 'promote' | 'demote' | 'reset' | 'erase',
   name: string,
 ): Record<'title' | 'message' | 'confirmLabel' | 'done', string> {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return {
     title: t(`desk.account.${step}.title`, { name }),
     message: t(`desk.account.${step}.message`),
@@ -27,13 +27,13 @@ function useWording(
 }
 
 export function PromoteDialog({ profile, onClose }: AccountStepProps): ReactElement {
-  const wording = useWording('promote', nameOf(profile));
+  const wording = useDialogWords('promote', nameOf(profile));
   const change = useChangeMember(profile.id);
   return <ConfirmWrite {...wording} write={change} input={{ role: 'staff' }} onClose={onClose} />;
 }
 
 export function DemoteDialog({ profile, onClose }: AccountStepProps): ReactElement {
-  const wording = useWording('demote', nameOf(profile));
+  const wording = useDialogWords('demote', nameOf(profile));
   const change = useChangeMember(profile.id);
   return (
     <ConfirmWrite
@@ -47,7 +47,7 @@ export function DemoteDialog({ profile, onClose }: AccountStepProps): ReactEleme
 }
 
 export function ResetDialog({ profile, onClose }: AccountStepProps): ReactElement {
-  const wording = useWording('reset', nameOf(profile));
+  const wording = useDialogWords('reset', nameOf(profile));
   const reset = useResetAccess(profile.id);
   return (
     <ConfirmWrite {...wording} destructive write={reset} input={undefined} onClose={onClose} />
@@ -55,9 +55,9 @@ export function ResetDialog({ profile, onClose }: AccountStepProps): ReactElemen
 }
 
 export function EraseDialog({ profile, onClose }: AccountStepProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useNavigation();
-  const wording = useWording('erase', nameOf(profile));
+  const wording = useDialogWords('erase', nameOf(profile));
   const erase = useEraseMember(profile.id);
   return (
     <ConfirmWrite

@@ -1,17 +1,15 @@
 import type { Profile } from '@center/core/contracts';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@components/ui/Banner';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
-import { useFormat } from '@hooks/useFormat';
 import { deletionDueOn } from '@utils/members';
 
 import { EraseDialog } from './AccountDialogs';
 
 export function DeletionNotice({ profile }: { profile: Profile }): ReactElement | null {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const zone = useCenter().time_zone;
   const [isErasing, setErasing] = useState(false);
   if (!profile.deletion_requested_at) return null;

@@ -2,10 +2,10 @@ import { memberChangesInput } from '@center/core/contracts/members';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@components/ui/FormField';
 import { FormSheet } from '@components/ui/FormSheet';
+import { useWording } from '@contexts/Wording';
 import { useChangeMember } from '@hooks/useMembers';
 import { savedThen } from '@utils/savedThen';
 
@@ -14,7 +14,7 @@ import type { AccountStepProps } from './AccountDialogs';
 const resolver = zodResolver(memberChangesInput);
 
 export function EmailSheet({ profile, onClose }: AccountStepProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const change = useChangeMember(profile.id);
   const { control, handleSubmit, formState } = useForm({
     resolver,

@@ -1,12 +1,11 @@
 import type { AccessEvent } from '@center/core/contracts';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@components/ui/Avatar';
 import { Card } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
 import { Pill } from '@components/ui/Pill';
-import { useFormat } from '@hooks/useFormat';
+import { useWording } from '@contexts/Wording';
 import { navigate } from '@routes/navigation';
 
 interface Props {
@@ -15,8 +14,7 @@ interface Props {
 }
 
 export const EntryCard = memo(function EntryCard({ entry, now }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const { member, at, door_id, reason } = entry;
 
   return (

@@ -1,10 +1,10 @@
 import type { Profile } from '@center/core/contracts';
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@components/ui/Avatar';
 import { ListRow } from '@components/ui/ListRow';
 import { Pill } from '@components/ui/Pill';
+import { useWording } from '@contexts/Wording';
 import { nameOf } from '@utils/members';
 
 export type Someone = Pick<Profile, 'display_name' | 'avatar_url' | 'email' | 'role'>;
@@ -14,7 +14,7 @@ interface Props extends Pick<ComponentProps<typeof ListRow>, 'subtitle' | 'trail
 }
 
 export function MemberRow({ member, ...row }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <ListRow
       leading={<Avatar name={member.display_name} url={member.avatar_url} />}

@@ -1,13 +1,13 @@
 import type { Profile } from '@center/core/contracts';
 import { emailInput } from '@center/core/contracts/fields';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '@components/ui/Field';
 import { ListRow } from '@components/ui/ListRow';
 import { QueryView } from '@components/ui/QueryView';
 import { Skeleton } from '@components/ui/Skeleton';
 import { Text } from '@components/ui/Text';
+import { useWording } from '@contexts/Wording';
 import { useMemberSearch } from '@hooks/useMembers';
 import { useSettled } from '@hooks/useSettled';
 
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function MemberSearch({ onPick, onNewcomer }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [text, setText] = useState('');
   const asked = useSettled(text.trim());
   const search = useMemberSearch(asked);

@@ -1,21 +1,19 @@
 import type { Purchase } from '@center/core/contracts';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PurchaseStatusPill } from '@components/shop/PurchaseStatusPill';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
 import { SectionTitle } from '@components/ui/SectionTitle';
-import { useFormat } from '@hooks/useFormat';
+import { useWording } from '@contexts/Wording';
 
 import { RefundDialog } from './RefundDialog';
 
 const SHOWN_AT_FIRST = 4;
 
 export function PurchasesCard({ purchases }: { purchases: Purchase[] }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
   const [refunding, setRefunding] = useState<Purchase>();
 

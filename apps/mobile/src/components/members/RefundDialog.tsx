@@ -1,10 +1,9 @@
 import type { Purchase } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmWrite } from '@components/staff/ConfirmWrite';
 import { Banner } from '@components/ui/Banner';
-import { useFormat } from '@hooks/useFormat';
+import { useWording } from '@contexts/Wording';
 import { useRefund } from '@hooks/useMembers';
 
 const WHO_PAYS_BACK = {
@@ -23,8 +22,7 @@ interface Props {
 }
 
 export function RefundDialog({ purchase, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const refund = useRefund(purchase.id);
 
   return (

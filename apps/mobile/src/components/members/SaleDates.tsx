@@ -1,6 +1,5 @@
 import { localDate, type LocalDate } from '@center/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PlanDates } from '@components/shop/PlanDates';
 import { WallClockInput } from '@components/staff/WallClockInput';
@@ -8,6 +7,7 @@ import { Card } from '@components/ui/Card';
 import { ErrorLine } from '@components/ui/ErrorLine';
 import { SwitchRow } from '@components/ui/SwitchRow';
 import { Text } from '@components/ui/Text';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
 import type { SaleTerms } from '@utils/saleTerms';
 
@@ -23,7 +23,7 @@ export function SaleDates({
   startsOn,
   onChange,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const zone = useCenter().time_zone;
   const isChosen = startsOn !== undefined;
 

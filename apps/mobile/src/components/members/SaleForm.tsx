@@ -3,7 +3,6 @@ import type { Entitlement, Sale } from '@center/core/contracts';
 import { deskSaleInput } from '@center/core/contracts/passes';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Labelled } from '@components/staff/Labelled';
 import { SubmitBar } from '@components/staff/SubmitBar';
@@ -13,8 +12,8 @@ import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { Skeleton } from '@components/ui/Skeleton';
 import { Text } from '@components/ui/Text';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
-import { useFormat } from '@hooks/useFormat';
 import { useDeskSale } from '@hooks/useMembers';
 import { useNow } from '@hooks/useNow';
 import { useProducts } from '@hooks/useShop';
@@ -35,8 +34,7 @@ interface Props {
 }
 
 export function SaleForm({ header, buyer, plans }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const zone = useCenter().time_zone;
   const now = useNow(MINUTE);
   const products = useProducts();

@@ -1,15 +1,14 @@
 import { accessStatus, MINUTE } from '@center/core';
 import type { MemberFile } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { PlanRows } from '@components/profile/PlanRows';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { InlineError } from '@components/ui/InlineError';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
-import { useFormat } from '@hooks/useFormat';
 import { useCheckInByHand } from '@hooks/useMembers';
 import { useNow } from '@hooks/useNow';
 import { navigate } from '@routes/navigation';
@@ -24,8 +23,7 @@ export function StandingCard({
 }: {
   file: MemberFile;
 }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const now = useNow(MINUTE);
   const status = accessStatus(entitlements, now, useCenter().time_zone);
   const checkIn = useCheckInByHand(profile.id);

@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { Route } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { ChoiceGroup } from '@components/ui/ChoiceGroup';
 import type { IconName } from '@components/ui/Icon';
+import { View } from '@components/ui/View';
 import { columns, shadows } from '@constants/theme';
 
 import { TabButton } from './TabButton';

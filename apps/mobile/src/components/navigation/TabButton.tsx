@@ -1,13 +1,17 @@
 import type { Route } from '@react-navigation/native';
-import { memo, useState, type ReactElement } from 'react';
-import { Animated, Platform, Pressable, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
 
 import { Icon, type IconName } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
+import { Touchable } from '@components/ui/Touchable';
+import { View } from '@components/ui/View';
 import { shadows } from '@constants/theme';
 
 /** Six labels share 320 points, so they grow only a little with the reader's text size. */
 const LABEL_SIZE = { fontSize: 11, lineHeight: 14 };
+/** The curve overshoots, so that the disc springs back from a press. */
+const SPRING =
+  'scale-100 transition-transform duration-200 ease-[cubic-bezier(0.3,1.8,0.6,1)] group-active:scale-[0.85]';
 
 interface Props {
   route: Route<string>;
@@ -24,30 +28,19 @@ export const TabButton = memo(function TabButton({
   selected,
   onPress,
 }: Props): ReactElement {
-  const [scale] = useState(() => new Animated.Value(1));
-
-  function springTo(toValue: number): void {
-    const useNativeDriver = Platform.OS !== 'web';
-    Animated.spring(scale, { toValue, speed: 30, bounciness: 12, useNativeDriver }).start();
-  }
-
   return (
-    <Pressable
+    <Touchable
       role="tab"
       aria-selected={selected}
       onPress={() => onPress(route)}
-      onPressIn={() => springTo(0.85)}
-      onPressOut={() => springTo(1)}
-      className="web:select-none shrink grow items-center gap-[3px] rounded-2xl pb-[8px] pt-[7px] min-[400px]:basis-0"
+      className="group shrink grow items-center gap-[3px] rounded-2xl pb-[8px] pt-[7px] min-[400px]:basis-0"
     >
-      <Animated.View style={{ transform: [{ scale }] }}>
-        <View
-          className={`h-[44px] w-[44px] items-center justify-center rounded-full ${selected ? 'bg-brand' : ''}`}
-          style={selected ? shadows.raised : undefined}
-        >
-          <Icon name={icon} size={23} color={selected ? 'white' : 'placeholder'} />
-        </View>
-      </Animated.View>
+      <View
+        className={`h-[44px] w-[44px] items-center justify-center rounded-full ${SPRING} ${selected ? 'bg-brand' : ''}`}
+        style={selected ? shadows.raised : undefined}
+      >
+        <Icon name={icon} size={23} color={selected ? 'white' : 'placeholder'} />
+      </View>
       <Text
         weight="semibold"
         color={selected ? 'brand' : 'muted'}
@@ -57,6 +50,6 @@ export const TabButton = memo(function TabButton({
       >
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 });

@@ -1,6 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Avatar } from '@components/ui/Avatar';
 import { Button } from '@components/ui/Button';
@@ -9,6 +7,8 @@ import { InlineError } from '@components/ui/InlineError';
 import { OfflineNotice } from '@components/ui/OfflineNotice';
 import { Sheet } from '@components/ui/Sheet';
 import { Touchable } from '@components/ui/Touchable';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useSetAvatar } from '@hooks/useAvatar';
 import { useMe } from '@hooks/useMe';
 import { useOnline } from '@hooks/useOnline';
@@ -18,7 +18,7 @@ import { showToast } from '@utils/toast';
 import { PhotoSources } from './PhotoSources';
 
 function AvatarSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { avatar_url } = useMe();
   const online = useOnline();
   const save = useSetAvatar(() => {
@@ -50,7 +50,7 @@ function AvatarSheet({ onClose }: { onClose: () => void }): ReactElement {
 
 /** The member's own avatar, which opens the ways to change it. */
 export function AvatarEditor(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { display_name, avatar_url } = useMe();
   const [isOpen, setOpen] = useState(false);
   return (

@@ -1,11 +1,11 @@
 import { MAX_POST_PHOTOS } from '@center/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { SettingsBanner } from '@components/preferences/SettingsBanner';
 import { Banner } from '@components/ui/Banner';
 import { Button } from '@components/ui/Button';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import type { PhotoPicker } from '@hooks/usePhotoPicker';
 
 const SOURCES = [
@@ -20,7 +20,7 @@ interface Props {
 
 /** The camera and library buttons, and what went wrong with the last one pressed. */
 export function PhotoSources({ picker, disabled }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { pick, isPreparing, problem } = picker;
   const Notice = problem?.endsWith('Denied') ? SettingsBanner : Banner;
   return (

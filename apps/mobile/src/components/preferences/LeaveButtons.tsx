@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/ui/Button';
 import { ConfirmDialog } from '@components/ui/ConfirmDialog';
+import { useWording } from '@contexts/Wording';
 import { useLeave } from '@hooks/useLeave';
 
 type Where = 'here' | 'everywhere';
 
 export function LeaveButtons(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const leave = useLeave();
   const [where, setWhere] = useState<Where | null>(null);
 

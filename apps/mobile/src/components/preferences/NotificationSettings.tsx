@@ -1,6 +1,5 @@
 import type { NotificationCategory } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { CATEGORY_LOOKS } from '@components/inbox/categoryLooks';
@@ -8,6 +7,7 @@ import { Card } from '@components/ui/Card';
 import { InlineError } from '@components/ui/InlineError';
 import { SwitchRow } from '@components/ui/SwitchRow';
 import { Text } from '@components/ui/Text';
+import { useWording } from '@contexts/Wording';
 import { useProfileSetting } from '@hooks/useProfileSetting';
 import { usePushPermission } from '@hooks/usePush';
 
@@ -21,7 +21,7 @@ const CATEGORIES: NotificationCategory[] = [
 ];
 
 export function NotificationSettings(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { value: muted, change, error, disabled } = useProfileSetting('muted_categories');
   const isBlocked = usePushPermission().data === false && Platform.OS !== 'web';
 

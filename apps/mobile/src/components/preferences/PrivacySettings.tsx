@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BiometricSwitch } from '@components/lock/BiometricSwitch';
 import { Card } from '@components/ui/Card';
 import { InlineError } from '@components/ui/InlineError';
 import { SwitchRow } from '@components/ui/SwitchRow';
+import { useWording } from '@contexts/Wording';
 import { useLocationSetting } from '@hooks/useNearby';
 import { useProfileSetting } from '@hooks/useProfileSetting';
 
 import { SettingsBanner } from './SettingsBanner';
 
 export function PrivacySettings(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const visibility = useProfileSetting('show_in_attendee_lists');
   const location = useLocationSetting();
 

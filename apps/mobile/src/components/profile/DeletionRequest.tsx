@@ -1,19 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@components/ui/Banner';
 import { Button } from '@components/ui/Button';
 import { ConfirmDialog } from '@components/ui/ConfirmDialog';
 import { InlineError } from '@components/ui/InlineError';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
 import { useDeletionRequest } from '@hooks/useDeletionRequest';
-import { useFormat } from '@hooks/useFormat';
 import { useMe } from '@hooks/useMe';
 import { deletionDueOn } from '@utils/members';
 
 export function DeletionRequest(): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const zone = useCenter().time_zone;
   const requestedAt = useMe().deletion_requested_at;
   const request = useDeletionRequest();

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
+import { useWording } from '@contexts/Wording';
 import { useMe } from '@hooks/useMe';
 import { navigate } from '@routes/navigation';
 
 import { PersonalRows } from './PersonalRows';
 
 export function DetailsCard(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
 
   return (
     <Card>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AvatarEditor } from '@components/photos/AvatarEditor';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
 import { useMe } from '@hooks/useMe';
 
 export function IdentityCard(): ReactElement {

@@ -2,19 +2,19 @@ import { personalDetailsInput } from '@center/core/contracts/profile';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/ui/Button';
 import { FormField } from '@components/ui/FormField';
 import { InlineError } from '@components/ui/InlineError';
 import { DiscardGuard } from '@components/ui/DiscardGuard';
+import { useWording } from '@contexts/Wording';
 import { useMe, useUpdateMe } from '@hooks/useMe';
 
 const resolver = zodResolver(personalDetailsInput);
 
 /** The first-run form, and with a phone number added, the form that edits a profile. */
 export function PersonalDetailsForm({ onSaved }: { onSaved?: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const me = useMe();
   const update = useUpdateMe();
   const { control, handleSubmit, setFocus, formState } = useForm({

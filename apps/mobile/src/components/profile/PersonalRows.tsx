@@ -1,13 +1,11 @@
 import type { Profile } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@components/ui/ListRow';
-import { useFormat } from '@hooks/useFormat';
+import { useWording } from '@contexts/Wording';
 
 export function PersonalRows({ profile }: { profile: Profile }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const { birth_date, phone, emergency_contact } = profile;
   const notSet = t('profile.notSet');
 

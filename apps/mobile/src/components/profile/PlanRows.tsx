@@ -1,12 +1,11 @@
 import { inStartOrder, MINUTE, toMillis } from '@center/core';
 import type { Entitlement } from '@center/core/contracts';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@components/ui/ListRow';
 import { Pill } from '@components/ui/Pill';
 import { Text } from '@components/ui/Text';
-import { useFormat } from '@hooks/useFormat';
+import { useWording } from '@contexts/Wording';
 import { useNow } from '@hooks/useNow';
 
 interface Props {
@@ -17,8 +16,7 @@ interface Props {
 
 /** The running membership or pass, and those queued behind it. */
 export function PlanRows({ entitlements, empty }: Props): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const now = useNow(MINUTE);
   const plans = inStartOrder(entitlements).filter(({ valid_to }) => toMillis(valid_to) >= now);
   if (plans.length === 0) return <Text color="muted">{empty}</Text>;

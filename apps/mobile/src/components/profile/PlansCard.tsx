@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
+import { useWording } from '@contexts/Wording';
 import { useEntitlements } from '@hooks/useAccess';
 import { navigate } from '@routes/navigation';
 
 import { PlanRows } from './PlanRows';
 
 export function PlansCard(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
 
   return (
     <Card testID="plans">

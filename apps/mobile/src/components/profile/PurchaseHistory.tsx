@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PurchaseStatusPill } from '@components/shop/PurchaseStatusPill';
 import { Button } from '@components/ui/Button';
@@ -8,13 +7,12 @@ import { ListRow } from '@components/ui/ListRow';
 import { QueryView } from '@components/ui/QueryView';
 import { Skeleton } from '@components/ui/Skeleton';
 import { Text } from '@components/ui/Text';
-import { useFormat } from '@hooks/useFormat';
+import { useWording } from '@contexts/Wording';
 import { usePurchases } from '@hooks/useShop';
 import { navigate } from '@routes/navigation';
 
 export function PurchaseHistory(): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const purchases = usePurchases();
 
   return (

@@ -1,12 +1,12 @@
 import type { Profile } from '@center/core/contracts';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { MemberSearch } from '@components/members/MemberSearch';
 import { SubmitBar } from '@components/staff/SubmitBar';
 import { Banner } from '@components/ui/Banner';
 import { Sheet } from '@components/ui/Sheet';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useErrorText } from '@hooks/useErrorText';
 import { useAddToClass } from '@hooks/useTimetable';
 import { navigate } from '@routes/navigation';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 function AddMemberSheet({ classId, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const errorText = useErrorText();
   const add = useAddToClass(classId);
   const [chosen, setChosen] = useState<Profile>();
@@ -60,7 +60,7 @@ function AddMemberSheet({ classId, onClose }: Props): ReactElement {
 }
 
 export function AddMember({ classId }: { classId: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [isOpen, setOpen] = useState(false);
   return (
     <>

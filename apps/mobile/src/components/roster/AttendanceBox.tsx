@@ -1,16 +1,16 @@
 import type { RosterEntry } from '@center/core/contracts';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@components/ui/Icon';
 import { Touchable } from '@components/ui/Touchable';
+import { useWording } from '@contexts/Wording';
 import { useErrorText } from '@hooks/useErrorText';
 import { useMarkAttendance } from '@hooks/useTimetable';
 import { showToast } from '@utils/toast';
 
 export function AttendanceBox({ entry, name }: { entry: RosterEntry; name: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const errorText = useErrorText();
   const mark = useMarkAttendance(entry.id);
   const attended = (mark.isPending ? mark.variables : entry.status) === 'attended';

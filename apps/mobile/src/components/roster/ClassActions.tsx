@@ -1,6 +1,5 @@
 import type { Roster } from '@center/core/contracts';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionTiles } from '@components/staff/ActionTiles';
 import { CancelClassSheet } from '@components/timetable/CancelClassSheet';
@@ -8,11 +7,12 @@ import { ExtendSheet } from '@components/timetable/ExtendSheet';
 import { Banner } from '@components/ui/Banner';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
-import { useDisciplineLook } from '@hooks/useDisciplines';
+import { useDisciplineLook } from '@contexts/DisciplineLooks';
+import { useWording } from '@contexts/Wording';
 import { navigate } from '@routes/navigation';
 
 export function ClassActions({ roster }: { roster: Roster }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [sheet, setSheet] = useState<'extend' | 'cancel'>();
   const { id, discipline_id, coach_name, room, level, status, cancel_reason } = roster.session;
   const { color } = useDisciplineLook()(discipline_id);

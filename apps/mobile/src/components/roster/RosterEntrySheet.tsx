@@ -1,11 +1,11 @@
 import type { RosterEntry } from '@center/core/contracts';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmWrite } from '@components/staff/ConfirmWrite';
 import { Button } from '@components/ui/Button';
 import { ListRow } from '@components/ui/ListRow';
 import { Sheet } from '@components/ui/Sheet';
+import { useWording } from '@contexts/Wording';
 import { useRemoveFromClass } from '@hooks/useTimetable';
 import { navigate } from '@routes/navigation';
 import { nameOf } from '@utils/members';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function RosterEntrySheet({ entry, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const remove = useRemoveFromClass(entry.id);
   const [isRemoving, setRemoving] = useState(false);
   const name = nameOf(entry.member);

@@ -1,19 +1,19 @@
 import { ENTRY_BEFORE_START_MS, hasStarted, MINUTE } from '@center/core';
 import type { Roster, RosterEntry } from '@center/core/contracts';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@components/ui/Card';
 import { Pill } from '@components/ui/Pill';
 import { SectionTitle } from '@components/ui/SectionTitle';
 import { Text } from '@components/ui/Text';
+import { useWording } from '@contexts/Wording';
 import { useNow } from '@hooks/useNow';
 
 import { RosterEntrySheet } from './RosterEntrySheet';
 import { RosterRow } from './RosterRow';
 
 export function RosterLists({ roster }: { roster: Roster }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const now = useNow(MINUTE);
   const [opened, setOpened] = useState<RosterEntry>();
   const { session, attendees, waitlist } = roster;

@@ -1,13 +1,13 @@
 import type { RosterEntry } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { StandingPill } from '@components/schedule/StandingPill';
 import { Avatar } from '@components/ui/Avatar';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { nameOf } from '@utils/members';
 
 import { AttendanceBox } from './AttendanceBox';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function RosterRow({ entry, takesAttendance, onPress }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { member, status, waitlist_pos } = entry;
 
   return (

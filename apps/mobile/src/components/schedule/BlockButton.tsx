@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, Text } from 'react-native';
 
 import { Icon } from '@components/ui/Icon';
+import { View } from '@components/ui/View';
 import { BLOCK_LINE_HEIGHT, type BlockFace } from '@utils/blockFace';
 
 export interface BlockButtonProps {

@@ -1,15 +1,14 @@
 import { DAY, MINUTE, toMillis } from '@center/core';
 import type { Booking, ClassSession, ScheduledClass } from '@center/core/contracts';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
+import { View } from '@components/ui/View';
 import { colors } from '@constants/theme';
-import { useDisciplineLook } from '@hooks/useDisciplines';
-import { useFormat } from '@hooks/useFormat';
+import { useDisciplineLook } from '@contexts/DisciplineLooks';
+import { useWording, type Format } from '@contexts/Wording';
 import { useNow } from '@hooks/useNow';
 import { navigate } from '@routes/navigation';
 import { isOver, standingOf } from '@utils/standing';
@@ -26,7 +25,7 @@ export function openClass(id: string): void {
 }
 
 /** Short enough for the column under the time: "Tomorrow", "Saturday" or "30 Dec". */
-function briefDay(startsAt: string, now: number, format: ReturnType<typeof useFormat>): string {
+function briefDay(startsAt: string, now: number, format: Format): string {
   const relative = format.relativeDay(startsAt, now);
   if (relative !== format.shortDay(startsAt)) return relative;
   const ahead = toMillis(startsAt) - now;
@@ -51,8 +50,7 @@ export const ClassCard = memo(function ClassCard({
   onPress = openClass,
   children,
 }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const now = useNow(MINUTE);
   const discipline = useDisciplineLook()(session.discipline_id);
   const over = isOver(session, now);

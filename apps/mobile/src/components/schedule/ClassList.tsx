@@ -1,6 +1,7 @@
 import type { ScheduledClass } from '@center/core/contracts';
 import { useDeferredValue, type ReactElement } from 'react';
-import { View } from 'react-native';
+
+import { View } from '@components/ui/View';
 
 import { ClassCard } from './ClassCard';
 

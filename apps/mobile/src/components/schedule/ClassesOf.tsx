@@ -1,13 +1,12 @@
 import { addDays, localDate, weekStart, type LocalDate } from '@center/core';
 import type { ScheduledClass } from '@center/core/contracts';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@components/ui/EmptyState';
 import { QueryView } from '@components/ui/QueryView';
+import { useDisciplineLook } from '@contexts/DisciplineLooks';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
-import { useDisciplineLook } from '@hooks/useDisciplines';
-import { useFormat } from '@hooks/useFormat';
 import { useOnline } from '@hooks/useOnline';
 import { useWeek } from '@hooks/useSchedule';
 
@@ -33,8 +32,7 @@ export function ClassesOf({
   skeleton,
   children,
 }: Props): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const online = useOnline();
   const zone = useCenter().time_zone;
   const lookOf = useDisciplineLook();

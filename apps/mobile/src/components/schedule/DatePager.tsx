@@ -1,7 +1,8 @@
 import { addDays, type LocalDate } from '@center/core';
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated, View as GestureView } from 'react-native';
 
+import { View } from '@components/ui/View';
 import { useSwipe } from '@hooks/useSwipe';
 
 interface Props {
@@ -26,7 +27,7 @@ export function DatePager({
   const { translateX, peek, handlers } = useSwipe(date, (direction) => onTurn(direction * step));
 
   return (
-    <View
+    <GestureView
       testID={testID}
       className={`web:touch-pan-y web:touch-pinch-zoom web:select-none -mx-4 overflow-hidden ${className}`}
       {...handlers}
@@ -44,6 +45,6 @@ export function DatePager({
           </View>
         ))}
       </Animated.View>
-    </View>
+    </GestureView>
   );
 }

@@ -1,11 +1,10 @@
 import type { LocalDate } from '@center/core';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
-import { useFormat } from '@hooks/useFormat';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 
 const LOOKS = {
   selected: { box: 'bg-brand', weekday: 'white', number: 'white', dot: 'bg-white' },
@@ -34,8 +33,7 @@ function lookOf({ day, today, isSelected }: Props): keyof typeof LOOKS {
 
 export const DayButton = memo(function DayButton(props: Props): ReactElement {
   const { day, today, isSelected, isBooked, onSelect } = props;
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const look = LOOKS[lookOf(props)];
 
   return (

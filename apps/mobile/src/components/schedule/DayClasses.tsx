@@ -1,10 +1,10 @@
 import { MINUTE } from '@center/core';
 import type { ScheduledClass } from '@center/core/contracts';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@components/ui/Button';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useNow } from '@hooks/useNow';
 import { hasEnded } from '@utils/standing';
 
@@ -14,7 +14,7 @@ const WORTH_FOLDING = 3;
 
 /** A day's classes. In the evening, the morning's fold away so that what is next comes first. */
 export function DayClasses({ sessions }: { sessions: ScheduledClass[] }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const now = useNow(MINUTE);
   const [unfolded, setUnfolded] = useState(false);
   const earlier = sessions.findIndex((session) => !hasEnded(session, now));

@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@components/ui/ChipGroup';
+import { useWording } from '@contexts/Wording';
 import { useDisciplines } from '@hooks/useDisciplines';
-import { useFormat } from '@hooks/useFormat';
 
 import { MyBookingsButton } from './MyBookingsButton';
 
@@ -14,8 +13,7 @@ interface Props {
 }
 
 export const DisciplineFilter = memo(function DisciplineFilter(choice: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const disciplines = useDisciplines().data ?? [];
   const options = [
     { value: null, label: t('schedule.allDisciplines') },

@@ -1,9 +1,9 @@
 import type { ScheduledClass } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Avatar } from '@components/ui/Avatar';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
 
 const SIZE = 30;
 const RING = 'rounded-full border-2 border-white';

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import type { GridRow } from '@utils/weekLayout';
 
 export const AXIS_WIDTH = 26;
@@ -12,7 +12,7 @@ const twoDigits = (hour: number): string => String(hour).padStart(2, '0');
 
 /** The ruled paper under the week's blocks, which also gives the grid its height. */
 export const GridHours = memo(function GridHours({ rows }: { rows: GridRow[] }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <View aria-hidden>
       {rows.map(({ from, to, height }) =>

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@components/ui/Banner';
-import { useFormat } from '@hooks/useFormat';
+import { useWording } from '@contexts/Wording';
 import { useOnline } from '@hooks/useOnline';
 import { useClockStore } from '@stores/clock.store';
 
@@ -12,8 +11,7 @@ interface Props {
 
 /** Says how old the data on screen is, whenever it cannot be renewed. */
 export function LastUpdated({ query: { dataUpdatedAt, isError } }: Props): ReactElement | null {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const online = useOnline();
   const updatedAt = dataUpdatedAt + useClockStore((clock) => clock.offset ?? 0);
   if (dataUpdatedAt === 0 || (online && !isError)) return null;

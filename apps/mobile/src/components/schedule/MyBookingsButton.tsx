@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
+import { useWording } from '@contexts/Wording';
 import { useUpcomingBookings } from '@hooks/useMyBookings';
 import { navigate } from '@routes/navigation';
 
 export function MyBookingsButton(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const number = useUpcomingBookings().data?.filter(({ status }) => status !== 'cancelled').length;
 
   return (

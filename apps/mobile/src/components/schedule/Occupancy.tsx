@@ -1,9 +1,9 @@
 import type { ScheduledClass } from '@center/core/contracts';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 
 interface Props {
   session: ScheduledClass;
@@ -14,7 +14,7 @@ interface Props {
 
 /** The bar fills as places are taken; the words count those left. */
 export function Occupancy({ session, color, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { capacity, spots_left: free } = session;
   return (
     <View className="flex-row items-center gap-2.5">

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@components/ui/Pill';
 import type { Tone } from '@constants/theme';
+import { useWording } from '@contexts/Wording';
 import type { Standing } from '@utils/standing';
 
 const TONES: Record<Exclude<Standing, 'open'>, Tone> = {
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function StandingPill({ standing, position }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   if (standing === 'open') return null;
   return (
     <Pill

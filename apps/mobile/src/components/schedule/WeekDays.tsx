@@ -1,8 +1,8 @@
 import { localDate, weekDates, type LocalDate } from '@center/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceGroup } from '@components/ui/ChoiceGroup';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
 import { useWeek } from '@hooks/useSchedule';
 import { useToday } from '@hooks/useToday';
@@ -17,7 +17,7 @@ interface Props {
 
 /** Monday to Sunday, with a dot on each day on which I have a booking. */
 export function WeekDays({ monday, selected, onSelect }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const today = useToday();
   const zone = useCenter().time_zone;
   const bookedDays = (useWeek(monday).data?.sessions ?? [])

@@ -1,13 +1,13 @@
 import { daysBetween, localDate, MINUTE, type LocalDate } from '@center/core';
 import type { ScheduledClass } from '@center/core/contracts';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Sheet } from '@components/ui/Sheet';
+import { View } from '@components/ui/View';
+import { useDisciplineLook } from '@contexts/DisciplineLooks';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
-import { useDisciplineLook } from '@hooks/useDisciplines';
-import { useFormat } from '@hooks/useFormat';
 import { useNow } from '@hooks/useNow';
 import { useSecondPass } from '@hooks/useSecondPass';
 import { layOutWeek, minuteOfDay, offsetOf, type GridBlock } from '@utils/weekLayout';
@@ -29,8 +29,7 @@ interface Props {
 }
 
 export function WeekGrid({ monday, sessions }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const lookOf = useDisciplineLook();
   const now = useNow(MINUTE);
   const zone = useCenter().time_zone;

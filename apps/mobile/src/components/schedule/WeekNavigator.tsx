@@ -1,13 +1,12 @@
 import { addDays, daysBetween, type LocalDate } from '@center/core';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { IconButton } from '@components/ui/IconButton';
 import { Pill } from '@components/ui/Pill';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
-import { useFormat } from '@hooks/useFormat';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useToday } from '@hooks/useToday';
 
 const DAYS_WITHOUT_YEAR = 180;
@@ -23,8 +22,7 @@ export const WeekNavigator = memo(function WeekNavigator({
   onMove,
   onToday,
 }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const sunday = addDays(monday, 6);
   const isNear = Math.abs(daysBetween(useToday(), monday)) < DAYS_WITHOUT_YEAR;
 

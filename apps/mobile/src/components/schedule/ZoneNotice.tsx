@@ -1,16 +1,15 @@
 import { MINUTE } from '@center/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@components/ui/Text';
-import { useFormat } from '@hooks/useFormat';
+import { useWording } from '@contexts/Wording';
 import { useNow } from '@hooks/useNow';
 
 /** For a phone whose clock reads differently from the center's. */
 export function ZoneNotice(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const now = useNow(MINUTE);
-  const time = useFormat().time(now);
+  const time = useWording().format.time(now);
   if (new Date(now).toTimeString().startsWith(time)) return null;
 
   return (

@@ -3,11 +3,11 @@ import { disciplineInput } from '@center/core/contracts/catalog';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@components/staff/ChoiceField';
 import { FormSheet } from '@components/ui/FormSheet';
 import { disciplineColors } from '@constants/theme';
+import { useWording } from '@contexts/Wording';
 import { useSaveDiscipline } from '@hooks/useSetup';
 import { savedThen } from '@utils/savedThen';
 
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function DisciplineSheet({ discipline, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const save = useSaveDiscipline(discipline?.id);
   const form = useForm({ resolver, defaultValues: discipline ?? { ...NO_NAMES, color: '' } });
   const submit = form.handleSubmit((draft) => save.mutate(draft, savedThen(onClose)));

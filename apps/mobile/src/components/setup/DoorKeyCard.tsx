@@ -1,18 +1,18 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Banner } from '@components/ui/Banner';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { SectionTitle } from '@components/ui/SectionTitle';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import type { KeyedDoor } from '@hooks/useSetup';
 import { showToast } from '@utils/toast';
 
 export function DoorKeyCard({ door }: { door: KeyedDoor }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
 
   async function copy(): Promise<void> {
     if (await setStringAsync(door.key)) showToast(t('desk.doors.copied'));

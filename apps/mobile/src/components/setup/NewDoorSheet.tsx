@@ -2,10 +2,10 @@ import { newDoorInput } from '@center/core/contracts/door';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@components/ui/FormField';
 import { FormSheet } from '@components/ui/FormSheet';
+import { useWording } from '@contexts/Wording';
 import { useAddDoor, type KeyedDoor } from '@hooks/useSetup';
 
 const resolver = zodResolver(newDoorInput);
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function NewDoorSheet({ onAdded, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const add = useAddDoor();
   const { control, handleSubmit, formState } = useForm({ resolver, defaultValues: { id: '' } });
   const submit = handleSubmit(async ({ id }) => {

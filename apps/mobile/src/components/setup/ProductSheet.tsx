@@ -4,16 +4,15 @@ import { productInput, productKindSchema } from '@center/core/contracts/catalog'
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { FormField } from '@components/ui/FormField';
 import { FormSheet } from '@components/ui/FormSheet';
 import { Segmented } from '@components/ui/Segmented';
 import { SwitchRow } from '@components/ui/SwitchRow';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
-import { useFormat } from '@hooks/useFormat';
 import { useSaveProduct } from '@hooks/useSetup';
 import { savedThen } from '@utils/savedThen';
 
@@ -36,8 +35,7 @@ interface Props {
 }
 
 export function ProductSheet({ product, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const { stores } = useCenter();
   const save = useSaveProduct(product?.id);
   const form = useForm({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmWrite } from '@components/staff/ConfirmWrite';
+import { useWording } from '@contexts/Wording';
 import { useRevokeDoor } from '@hooks/useSetup';
 
 interface Props {
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function RevokeDoorDialog({ door, onRevoked, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const revoke = useRevokeDoor(door);
   return (
     <ConfirmWrite

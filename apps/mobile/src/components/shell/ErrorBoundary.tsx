@@ -1,10 +1,10 @@
 import { reloadAppAsync } from 'expo';
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@components/ui/EmptyState';
 import { Screen } from '@components/ui/Screen';
 import { forgetQueries } from '@configs/queryClient';
+import { useWording } from '@contexts/Wording';
 
 // Stored answers from an older release are the one thing that would bring the same crash back.
 async function restart(): Promise<void> {
@@ -13,7 +13,7 @@ async function restart(): Promise<void> {
 }
 
 function Crash(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen>
       <EmptyState

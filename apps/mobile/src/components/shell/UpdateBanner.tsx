@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Banner } from '@components/ui/Banner';
+import { View } from '@components/ui/View';
 import { columns } from '@constants/theme';
+import { useWording } from '@contexts/Wording';
 import { useReadyUpdate } from '@hooks/useUpdate';
 
 export function UpdateBanner(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const install = useReadyUpdate();
   if (!install) return null;
   return (

@@ -1,13 +1,12 @@
 import type { Period } from '@center/core';
 import type { Product } from '@center/core/contracts';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@components/ui/Card';
 import { IconTile } from '@components/ui/IconTile';
 import { Text } from '@components/ui/Text';
-import { useFormat } from '@hooks/useFormat';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 
 import { PlanDates } from './PlanDates';
 
@@ -20,8 +19,7 @@ interface Props {
 }
 
 export function ProductCard({ product, price, period, children }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const isPass = product.kind === 'day_pass';
 
   return (

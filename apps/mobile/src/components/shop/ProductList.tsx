@@ -1,16 +1,15 @@
 import { entitlementAt, MINUTE, planPeriod, type LocalDate, type Period } from '@center/core';
 import type { Product } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@components/ui/Banner';
 import { Button } from '@components/ui/Button';
 import { InlineError } from '@components/ui/InlineError';
 import { Text } from '@components/ui/Text';
+import { useWording } from '@contexts/Wording';
 import { useEntitlements } from '@hooks/useAccess';
 import { useCenter } from '@hooks/useCenter';
 import { useCheckout, useListings, useUnsettledProducts } from '@hooks/useCheckout';
-import { useFormat } from '@hooks/useFormat';
 import { useNow } from '@hooks/useNow';
 import { useOnline } from '@hooks/useOnline';
 
@@ -25,8 +24,7 @@ interface Props {
 }
 
 export function ProductList({ products, day, onPaid }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const online = useOnline();
   const now = useNow(MINUTE);
   const zone = useCenter().time_zone;

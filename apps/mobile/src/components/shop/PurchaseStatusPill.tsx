@@ -1,8 +1,8 @@
 import type { Purchase } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@components/ui/Pill';
+import { useWording } from '@contexts/Wording';
 
 export const PURCHASE_TONES = {
   paid: 'success',
@@ -12,6 +12,6 @@ export const PURCHASE_TONES = {
 } as const;
 
 export function PurchaseStatusPill({ status }: Pick<Purchase, 'status'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return <Pill label={t(`shop.status.${status}`)} tone={PURCHASE_TONES[status]} />;
 }

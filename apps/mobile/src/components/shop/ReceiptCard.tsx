@@ -1,12 +1,11 @@
 import type { Sale } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@components/ui/Card';
 import { EmptyState } from '@components/ui/EmptyState';
 import { Text } from '@components/ui/Text';
-import { useFormat } from '@hooks/useFormat';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 
 import { PURCHASE_TONES } from './PurchaseStatusPill';
 
@@ -29,8 +28,7 @@ function Line({ label, value }: { label: string; value: string }): ReactElement 
 }
 
 export function ReceiptCard({ purchase, entitlement }: Sale): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const { status, created_at } = purchase;
 
   return (

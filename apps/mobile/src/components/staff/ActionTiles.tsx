@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { IconName } from '@components/ui/Icon';
 import { IconTile } from '@components/ui/IconTile';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
+import { View } from '@components/ui/View';
 import type { Tone } from '@constants/theme';
 
 export interface ActionTile {

@@ -1,6 +1,5 @@
 import type { Roster } from '@center/core/contracts';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
@@ -8,6 +7,7 @@ import { QueryView } from '@components/ui/QueryView';
 import { Segmented } from '@components/ui/Segmented';
 import { Sheet } from '@components/ui/Sheet';
 import { Skeleton } from '@components/ui/Skeleton';
+import { useWording } from '@contexts/Wording';
 import { useClassName } from '@hooks/useClassName';
 import { useRoster } from '@hooks/useTimetable';
 import { useToday } from '@hooks/useToday';
@@ -16,7 +16,7 @@ import { DayClasses } from './DayClasses';
 import { Labelled } from './Labelled';
 
 function ClassAudience({ roster, onPress }: { roster: Roster; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <ListRow
       icon="calendar"
@@ -42,7 +42,7 @@ interface Props {
 }
 
 export function AudienceCard({ classId, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [day, setDay] = useState(useToday());
   const [isPicking, setPicking] = useState(false);
 

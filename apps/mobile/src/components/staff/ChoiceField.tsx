@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@components/ui/ChipGroup';
+import { useWording } from '@contexts/Wording';
 
 import { Labelled } from './Labelled';
 
@@ -21,7 +21,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
   label,
   options,
 }: Props<Values, Output>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const {
     field: { ref, value, onChange },
     fieldState,

@@ -1,9 +1,9 @@
 import type { ClassSession } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
+import { useWording } from '@contexts/Wording';
 import { useMe } from '@hooks/useMe';
 import { navigate } from '@routes/navigation';
 
@@ -13,7 +13,7 @@ export function ClassStaffCard({
 }: {
   session: ClassSession;
 }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   if (useMe().role !== 'staff' || status === 'cancelled') return null;
   return (
     <Card>

@@ -1,8 +1,6 @@
 import { addDays, localDate, MINUTE, weekStart, type LocalDate } from '@center/core';
 import type { ScheduledClass } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { StandingPill } from '@components/schedule/StandingPill';
 import { IconButton } from '@components/ui/IconButton';
@@ -11,10 +9,11 @@ import { Pill } from '@components/ui/Pill';
 import { QueryView } from '@components/ui/QueryView';
 import { Skeleton } from '@components/ui/Skeleton';
 import { Text } from '@components/ui/Text';
+import { View } from '@components/ui/View';
 import { colors } from '@constants/theme';
+import { useDisciplineLook } from '@contexts/DisciplineLooks';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
-import { useDisciplineLook } from '@hooks/useDisciplines';
-import { useFormat } from '@hooks/useFormat';
 import { useNow } from '@hooks/useNow';
 import { useWeek } from '@hooks/useSchedule';
 import { isOver } from '@utils/standing';
@@ -26,8 +25,7 @@ interface RowProps {
 }
 
 function ClassRow({ session, now, onPress }: RowProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const { name, color } = useDisciplineLook()(session.discipline_id);
   const { capacity, spots_left, waitlist_count } = session;
   const over = isOver(session, now);
@@ -70,8 +68,7 @@ interface Props {
 
 /** One day's classes to choose from, with arrows to the days around it. */
 export function DayClasses({ day, onDayChange, onPick }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const zone = useCenter().time_zone;
   const now = useNow(MINUTE);
   const week = useWeek(weekStart(day));

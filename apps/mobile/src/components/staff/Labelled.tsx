@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ErrorLine } from '@components/ui/ErrorLine';
 import { Text } from '@components/ui/Text';
+import { View, type ViewProps } from '@components/ui/View';
 
 interface Props {
   /** Seen only: the control inside names itself to screen readers. */
@@ -11,7 +11,7 @@ interface Props {
   className?: string;
   children: ReactNode;
   /** Lets a form move the focus here, which brings the error into view. */
-  ref?: Ref<View>;
+  ref?: ViewProps['ref'];
 }
 
 /** Gives a picker or a group of choices the label and the error that a `Field` has. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
 import { Pill } from '@components/ui/Pill';
+import { useWording } from '@contexts/Wording';
 import { useDeletionQueue } from '@hooks/useMembers';
 import { useFlaggedPosts } from '@hooks/useModeration';
 import { navigate } from '@routes/navigation';
@@ -13,7 +13,7 @@ function WaitingWork({ count = 0 }: { count?: number }): ReactElement | null {
 }
 
 export function ManageCard(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const deletions = useDeletionQueue().data;
   const reported = useFlaggedPosts('reported').data;
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OfflineNotice } from '@components/ui/OfflineNotice';
+import { useWording } from '@contexts/Wording';
 
 export function StaffOffline(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return <OfflineNotice message={t('staff.offline')} />;
 }

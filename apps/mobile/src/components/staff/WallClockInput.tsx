@@ -1,13 +1,14 @@
 import { LOCALE_TAGS } from '@center/core/language';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement, Ref } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
+import { View } from '@components/ui/View';
 import { colors } from '@constants/theme';
-import { useFormat } from '@hooks/useFormat';
+import { useWording } from '@contexts/Wording';
 import { useLocale } from '@stores/language.store';
 
 export interface WallClockProps {
@@ -29,7 +30,7 @@ const MONDAY = 1;
  */
 export function WallClockInput(props: WallClockProps): ReactElement {
   const { mode, label, value, onChange, invalid, disabled } = props;
-  const format = useFormat();
+  const { format } = useWording();
   const locale = useLocale();
   const isDate = mode === 'date';
   const picker = {

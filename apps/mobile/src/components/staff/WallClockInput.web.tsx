@@ -1,9 +1,9 @@
 import { MINUTE, parseTypedTime } from '@center/core';
 import { dateInput } from '@center/core/contracts/fields';
 import { useState, type ChangeEvent, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@components/ui/Icon';
+import { useWording } from '@contexts/Wording';
 
 import type { WallClockProps } from './WallClockInput';
 
@@ -33,7 +33,7 @@ export function WallClockInput({
   disabled,
   ref,
 }: WallClockProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { icon, write, read } = MODES[mode];
   const [text, setText] = useState(write(value));
 

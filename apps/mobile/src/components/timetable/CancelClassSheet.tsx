@@ -3,12 +3,12 @@ import { classCancellationInput } from '@center/core/contracts/timetable';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@components/ui/Banner';
 import { FormField } from '@components/ui/FormField';
 import { FormSheet } from '@components/ui/FormSheet';
 import { Text } from '@components/ui/Text';
+import { useWording } from '@contexts/Wording';
 import { useClassName } from '@hooks/useClassName';
 import { useCancelClass } from '@hooks/useTimetable';
 import { showToast } from '@utils/toast';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function CancelClassSheet({ roster: { session, reach }, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const name = useClassName(session);
   const cancel = useCancelClass(session.id);
   const { control, handleSubmit, formState } = useForm({ resolver, defaultValues: { reason: '' } });

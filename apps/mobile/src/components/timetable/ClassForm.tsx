@@ -3,8 +3,6 @@ import { levelSchema } from '@center/core/contracts/classes';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ChoiceField } from '@components/staff/ChoiceField';
 import { SubmitBar } from '@components/staff/SubmitBar';
@@ -14,9 +12,10 @@ import { FormField } from '@components/ui/FormField';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { Skeleton } from '@components/ui/Skeleton';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
 import { useDisciplines } from '@hooks/useDisciplines';
-import { useFormat } from '@hooks/useFormat';
 import { useNow } from '@hooks/useNow';
 import type { StaffWrite } from '@hooks/useStaffWrite';
 import {
@@ -49,8 +48,7 @@ export function ClassForm({
   onSubmit,
   children,
 }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const zone = useCenter().time_zone;
   const now = useNow(MINUTE);
   const disciplines = useDisciplines();

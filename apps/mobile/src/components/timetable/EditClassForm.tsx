@@ -2,12 +2,12 @@ import { hasStarted, MINUTE } from '@center/core';
 import type { Roster, SeriesScope } from '@center/core/contracts';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/ui/Button';
 import { ConfirmDialog } from '@components/ui/ConfirmDialog';
 import { DetailHeader } from '@components/ui/DetailHeader';
 import { Text } from '@components/ui/Text';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
 import { useClassName } from '@hooks/useClassName';
 import { useNow } from '@hooks/useNow';
@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function EditClassForm({ roster: { session, reach }, onCancelClass }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useNavigation();
   const zone = useCenter().time_zone;
   const now = useNow(MINUTE);

@@ -1,10 +1,9 @@
 import type { ClassSession } from '@center/core/contracts';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@components/ui/FormSheet';
 import { Text } from '@components/ui/Text';
-import { useFormat } from '@hooks/useFormat';
+import { useWording } from '@contexts/Wording';
 import { useExtendSeries } from '@hooks/useTimetable';
 import { showToast } from '@utils/toast';
 
@@ -16,8 +15,7 @@ interface Props {
 }
 
 export function ExtendSheet({ classId, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const extend = useExtendSeries(classId);
   const [weeks, setWeeks] = useState(USUAL_WEEKS);
 

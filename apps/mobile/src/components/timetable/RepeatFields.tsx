@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '@components/ui/SwitchRow';
+import { useWording } from '@contexts/Wording';
 
 import { USUAL_WEEKS, WeeksChoice } from './WeeksChoice';
 
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function RepeatFields({ weeks, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [repeats, setRepeats] = useState(false);
 
   function toggle(isOn: boolean): void {

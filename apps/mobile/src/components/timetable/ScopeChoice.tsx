@@ -1,11 +1,11 @@
 import type { Roster, SeriesScope } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceGroup } from '@components/ui/ChoiceGroup';
 import { Icon } from '@components/ui/Icon';
 import { ListRow } from '@components/ui/ListRow';
 import { Touchable } from '@components/ui/Touchable';
+import { useWording } from '@contexts/Wording';
 
 const SCOPES = ['one', 'following'] as const;
 
@@ -21,7 +21,7 @@ export function hasFollowing(reach: Roster['reach']): boolean {
 
 /** This class, or the rest of its series too, each with how far it reaches. */
 export function ScopeChoice({ reach, value, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <ChoiceGroup label={t('staff.scope.title')} className="gap-2">
       {SCOPES.map((scope) => {

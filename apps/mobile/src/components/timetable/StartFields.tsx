@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ZoneNotice } from '@components/schedule/ZoneNotice';
 import { Labelled } from '@components/staff/Labelled';
@@ -10,7 +8,8 @@ import { Banner } from '@components/ui/Banner';
 import { ErrorLine } from '@components/ui/ErrorLine';
 import { FormField } from '@components/ui/FormField';
 import { Text } from '@components/ui/Text';
-import { useFormat } from '@hooks/useFormat';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import {
   weeklyDays,
   type ClassDraft,
@@ -28,8 +27,7 @@ interface Props {
 }
 
 export function StartFields({ control, problem, canMove, canRepeat }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const day = useController({ control, name: 'day' });
   const time = useController({ control, name: 'time' });
   const weeks = useController({ control, name: 'repeat_weeks' }).field;

@@ -1,13 +1,13 @@
-import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@constants/theme';
 import { initialsOf } from '@utils/initials';
 import { mediaUrl } from '@utils/mediaUrl';
 
 import { Icon } from './Icon';
+import { Picture } from './Picture';
 import { Text } from './Text';
+import { View } from './View';
 
 const GROUNDS = [colors.brand, colors.info, colors.accent, colors.warning, colors.success];
 
@@ -44,16 +44,7 @@ export const Avatar = memo(function Avatar({ name, url, size = 40 }: Props): Rea
       ) : (
         <Icon name="person" size={size / 2} color="placeholder" />
       )}
-      {url ? (
-        // Members' faces are never written to the phone's disk.
-        <Image
-          key={url}
-          source={mediaUrl(url, 'small')}
-          cachePolicy="memory"
-          alt=""
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {url ? <Picture uri={mediaUrl(url, 'small')} label="" /> : null}
     </View>
   );
 });

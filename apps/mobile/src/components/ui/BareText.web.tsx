@@ -1,19 +1,34 @@
-import type { CSSProperties, ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { ReactElement } from 'react';
 
-/** Most text is only styled, and a plain element costs a fraction of react-native-web's. */
-export function BareText(props: TextProps): ReactElement {
-  const { className, style, children, allowFontScaling, maxFontSizeMultiplier, ...others } = props;
-  if (Object.keys(others).length > 0) return <Text {...props} />;
+import { cssOf } from '@utils/cssOf';
 
-  const { lineHeight, ...css } = StyleSheet.flatten(style) as CSSProperties;
+import type { BareTextProps } from './BareText';
+
+/** The style below puts the true number of lines in place of the class's two. */
+function clampTo(lines: number | undefined): string {
+  if (lines === undefined) return '';
+  return lines === 1 ? 'max-w-full truncate' : 'line-clamp-2 max-w-full';
+}
+
+export function BareText({
+  className,
+  style,
+  testID,
+  numberOfLines,
+  selectable,
+  adjustsFontSizeToFit,
+  allowFontScaling,
+  maxFontSizeMultiplier,
+  ...shared
+}: BareTextProps): ReactElement {
   return (
     <div
       dir="auto"
-      className={`bare-text ${className}`}
-      style={{ ...css, lineHeight: lineHeight && `${lineHeight}px` }}
-    >
-      {children}
-    </div>
+      className={`bare-text ${clampTo(numberOfLines)} ${className}`}
+      style={{ ...cssOf(style), WebkitLineClamp: numberOfLines }}
+      data-testid={testID}
+      aria-level={shared.role === 'heading' ? 1 : undefined}
+      {...shared}
+    />
   );
 }

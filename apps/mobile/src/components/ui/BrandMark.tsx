@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { BRAND_MARK } from '@constants/brandMark';
 import { colors, shadows } from '@constants/theme';
+
+import { View } from './View';
 
 /** The belt knot on its teal disc. */
 export function BrandMark({ size = 96 }: { size?: number }): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
 
 import { shadows } from '@constants/theme';
 
 import { Touchable } from './Touchable';
+import { View, type ViewProps } from './View';
 
-interface Props extends Omit<ViewProps, 'style'> {
+interface Props extends Pick<ViewProps, 'children' | 'className' | 'testID'> {
   /** The colour of a stripe along the top. */
   stripe?: string;
   /** Drops the padding and the gap between children. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface Props {
   label: string;

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Chip } from './Chip';
 import { ChoiceGroup } from './ChoiceGroup';
+import { View } from './View';
 
 /** Wider windows come with a mouse, which cannot drag a row sideways. */
 const PHONE_WIDTH = 640;

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+
+import { View } from './View';
 
 export interface ChoiceGroupProps {
   role?: 'radiogroup' | 'tablist';

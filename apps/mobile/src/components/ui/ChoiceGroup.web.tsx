@@ -1,7 +1,7 @@
 import { useEffect, useRef, type KeyboardEvent, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { ChoiceGroupProps } from './ChoiceGroup';
+import { View } from './View';
 
 const STEPS: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 
@@ -36,7 +36,11 @@ export function ChoiceGroup({
   useEffect(() => {
     const options = optionsIn(group.current);
     const stop = options.find(isChosen) ?? options[0];
-    for (const option of options) option.tabIndex = option === stop ? 0 : -1;
+    for (const option of options) {
+      const tabIndex = option === stop ? 0 : -1;
+      // Setting it on the focused option makes the browser lay the page out there and then.
+      if (option.tabIndex !== tabIndex) option.tabIndex = tabIndex;
+    }
   });
 
   return (

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+
+import { useWording } from '@contexts/Wording';
 
 import { Button } from './Button';
 import { InlineError } from './InlineError';
 import { Overlay, type OverlayProps } from './Overlay';
 import { SectionTitle } from './SectionTitle';
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props extends OverlayProps {
   message?: string;
@@ -30,7 +32,7 @@ export function ConfirmDialog({
   children,
   ...overlay
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Overlay {...overlay} className="justify-center px-4">
       <View className="max-h-[88%] w-full max-w-md rounded-3xl bg-white">

@@ -1,14 +1,14 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { columns } from '@constants/theme';
+import { useWording } from '@contexts/Wording';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props {
   title: string;
@@ -21,7 +21,7 @@ interface Props {
 
 /** The teal band of a screen that was opened from another. Goes in a screen's `header`. */
 export function DetailHeader({ title, subtitle, badge, trailing, onBack }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { top, left, right } = useSafeAreaInsets();

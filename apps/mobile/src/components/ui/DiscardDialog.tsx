@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWording } from '@contexts/Wording';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
@@ -9,7 +10,7 @@ interface Props {
 }
 
 export function DiscardDialog({ onDiscard, onKeep }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <ConfirmDialog
       visible

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { colors, type Tone } from '@constants/theme';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props {
   icon: IconName;

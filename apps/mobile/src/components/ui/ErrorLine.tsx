@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { View } from './View';
 
 /** What is wrong with an input, set under it. */
 export function ErrorLine({ message }: { message: string }): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWording } from '@contexts/Wording';
 import { useErrorText } from '@hooks/useErrorText';
 import { useOnline } from '@hooks/useOnline';
 import { resetNavigation } from '@routes/navigation';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function ErrorState({ error, onRetry }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const errorText = useErrorText();
   const online = useOnline();
   if (isGone(error)) {

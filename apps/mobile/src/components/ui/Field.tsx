@@ -1,10 +1,11 @@
 import { useId, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 
 import { colors } from '@constants/theme';
 
 import { ErrorLine } from './ErrorLine';
 import { Text } from './Text';
+import { View } from './View';
 
 export interface FieldProps extends TextInputProps {
   label: string;

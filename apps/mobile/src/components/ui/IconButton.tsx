@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 const VARIANTS = {
   soft: { box: 'bg-neutral-soft', ink: 'ink' },

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { colors, type Tone } from '@constants/theme';
 
 import { Icon, type IconName } from './Icon';
+import { View } from './View';
 
 interface Props {
   icon: IconName;

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props {
   icon: IconName;

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { Tone } from '@constants/theme';
 
@@ -7,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface Props {
   title: string;

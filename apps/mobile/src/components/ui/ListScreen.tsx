@@ -4,7 +4,6 @@ import {
   FlatList,
   InteractionManager,
   Platform,
-  View,
   type FlatListProps,
 } from 'react-native';
 
@@ -12,6 +11,7 @@ import { colors, columns } from '@constants/theme';
 
 import { PullToRefresh } from './PullToRefresh';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
+import { View } from './View';
 
 // With a deadline, react-native-web adds rows on a timer. Without one it waits for the browser to
 // be idle, which it is not while someone scrolls against the end of the list.

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { colors, type Tone } from '@constants/theme';
 
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props {
   label: string;

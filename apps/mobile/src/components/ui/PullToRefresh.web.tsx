@@ -1,10 +1,11 @@
 import { useRef, useState, type ReactElement, type TouchEvent } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { colors, shadows } from '@constants/theme';
 import { usePullToRefresh } from '@hooks/usePullToRefresh';
 
 import type { PullToRefreshProps } from './PullToRefresh';
+import { View } from './View';
 
 const PULL_DISTANCE = 80;
 const FILL = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 } as const;

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { columns } from '@constants/theme';
 
 import { PullToRefresh } from './PullToRefresh';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
+import { View } from './View';
 
 interface Props extends FrameProps {
   children: ReactNode;

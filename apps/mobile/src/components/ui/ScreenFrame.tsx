@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { columns, shadows } from '@constants/theme';
+
+import { View } from './View';
 
 export interface FrameProps {
   /** A `DetailHeader`, which stays put and runs under the status bar. A `ListHeader` is content. */

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props {
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { ChoiceGroup } from './ChoiceGroup';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface Props<Value> {
   /** Names the group for screen readers. */

@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useWording } from '@contexts/Wording';
 
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
 import { SectionTitle } from './SectionTitle';
+import { View } from './View';
 
 interface Props extends OverlayProps {
   /** The sheet's action, which stays in view while the content scrolls. */
@@ -14,7 +16,7 @@ interface Props extends OverlayProps {
 
 /** Sits at the bottom of a phone, and in the middle of a wide window. */
 export function Sheet({ footer, children, ...overlay }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { bottom } = useSafeAreaInsets();
   const close = <IconButton icon="close" label={t('common.close')} onPress={overlay.onClose} />;
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+
+import { useWording } from '@contexts/Wording';
 
 import { Card } from './Card';
+import { View } from './View';
 
 /** A pulsing grey block. `className` gives it the size and corners of what it stands for. */
 export function Skeleton({ className }: { className: string }): ReactElement {
@@ -11,7 +12,7 @@ export function Skeleton({ className }: { className: string }): ReactElement {
 
 /** Stands for a list of cards. */
 export function SkeletonCards({ count = 3 }: { count?: number }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <View role="progressbar" aria-label={t('common.loading')} className="gap-3">
       {Array.from({ length: count }, (_, index) => (

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Platform, Pressable, Switch, View } from 'react-native';
+import { Platform, Pressable, Switch } from 'react-native';
 
 import { colors, type Tone } from '@constants/theme';
 
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
+import { View } from './View';
 
 const WEB_LOOK = Platform.select({
   web: { activeThumbColor: colors.white, style: { width: 48, height: 26 } },

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import type { TextProps } from 'react-native';
 
 import { colors, type ColorName } from '@constants/theme';
 
-import { BareText } from './BareText';
+import { BareText, type BareTextProps } from './BareText';
 
 const WEIGHTS = { regular: 'font-normal', semibold: 'font-semibold', bold: 'font-bold' };
 
@@ -18,7 +17,7 @@ const VARIANTS = {
   caption: { size: 'text-xs', weight: 'regular', color: 'muted' },
 } as const;
 
-interface Props extends TextProps {
+interface Props extends BareTextProps {
   variant?: keyof typeof VARIANTS;
   weight?: keyof typeof WEIGHTS;
   color?: ColorName;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -8,6 +7,7 @@ import type { ToastTone } from '@utils/toast';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { View } from './View';
 
 function toastOf(tone: ToastTone, icon: IconName): ToastConfig[string] {
   return function ToastCard({ text1, isVisible }: ToastConfigParams<unknown>) {

@@ -1,24 +1,25 @@
-import type { KeyboardEvent, ReactElement } from 'react';
-import { Platform, Pressable, type PressableProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
 
-/** In a browser Space presses only buttons, while people expect it to tick a choice too. */
-const TICKS_ON_SPACE = Platform.select({
-  web: {
-    onKeyDown(event: KeyboardEvent<HTMLElement>): void {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      if (!event.repeat) event.currentTarget.click();
-    },
-  },
-});
+import type { ViewProps } from './View';
+
+export interface TouchableProps
+  extends
+    Pick<ViewProps, 'aria-label' | 'children' | 'className' | 'role' | 'style' | 'testID'>,
+    Pick<PressableProps, 'aria-busy' | 'aria-checked' | 'aria-selected' | 'aria-valuetext'> {
+  onPress?: () => void;
+  disabled?: boolean;
+  /** The language of its text, where that is not the app's. */
+  lang?: string;
+}
 
 /** What every control is made of: a button with a pressed state and a 44-point height. */
-export function Touchable({ className = '', ...rest }: PressableProps): ReactElement {
+export function Touchable({ className = '', lang, ...rest }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
-      className={`web:select-none min-h-11 active:opacity-70 ${className}`}
-      {...('aria-checked' in rest && TICKS_ON_SPACE)}
+      accessibilityLanguage={lang}
+      className={`min-h-11 active:opacity-70 ${className}`}
       {...rest}
     />
   );

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EntryFrame } from '@components/auth/EntryFrame';
 import { PersonalDetailsForm } from '@components/profile/PersonalDetailsForm';
 import { Button } from '@components/ui/Button';
+import { useWording } from '@contexts/Wording';
 import { useLeave } from '@hooks/useLeave';
 import { useMe } from '@hooks/useMe';
 
 export function FirstRunScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { email } = useMe();
   const leave = useLeave();
 

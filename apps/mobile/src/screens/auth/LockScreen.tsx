@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EntryFrame } from '@components/auth/EntryFrame';
 import { Banner } from '@components/ui/Banner';
 import { Button } from '@components/ui/Button';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
 import { useUnlock } from '@hooks/useLock';
 
@@ -11,7 +11,7 @@ import { WelcomeScreen } from './WelcomeScreen';
 
 /** Shows nothing of the member's, not even their e-mail address. */
 export function LockScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { name } = useCenter();
   const { ask, isAsking, hasFailed, triesLeft } = useUnlock();
   const [prefersEmail, setPrefersEmail] = useState(false);

@@ -1,13 +1,13 @@
 import Constants from 'expo-constants';
 import { useLinkingURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 
 import { EntryFrame } from '@components/auth/EntryFrame';
 import { Banner } from '@components/ui/Banner';
 import { Button } from '@components/ui/Button';
 import { InlineError } from '@components/ui/InlineError';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
 import { isBadInput, useSignIn } from '@hooks/useSignIn';
 import { resetNavigation } from '@routes/navigation';
@@ -19,7 +19,7 @@ function openInPhoneApp(token: string): void {
 
 /** Mail scanners open every link they see, so the token is spent only by a tap. */
 export function MagicLinkScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { name } = useCenter();
   const token = useLinkingURL()?.match(/#token=([\w.~-]+)/)?.[1];
   const signIn = useSignIn();

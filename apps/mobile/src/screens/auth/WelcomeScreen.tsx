@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CodeStep } from '@components/auth/CodeStep';
 import { DemoAccounts } from '@components/auth/DemoAccounts';
@@ -7,10 +6,11 @@ import { EmailStep } from '@components/auth/EmailStep';
 import { EntryFrame } from '@components/auth/EntryFrame';
 import { LanguagePicker } from '@components/language/LanguagePicker';
 import { Banner } from '@components/ui/Banner';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
 
 export function WelcomeScreen({ notice }: { notice?: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { name } = useCenter();
   const [email, setEmail] = useState('');
   const [sentTo, setSentTo] = useState<string | null>(null);

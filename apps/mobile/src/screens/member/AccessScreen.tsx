@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DoorQr } from '@components/access/DoorQr';
 import { NextClassRow } from '@components/access/NextClassRow';
@@ -10,12 +9,13 @@ import { Banner } from '@components/ui/Banner';
 import { Card } from '@components/ui/Card';
 import { OfflineNotice } from '@components/ui/OfflineNotice';
 import { Screen } from '@components/ui/Screen';
+import { useWording } from '@contexts/Wording';
 import { useAccessSync } from '@hooks/useAccess';
 import { useDoorPass } from '@hooks/useDoorPass';
 import { useNextBooking } from '@hooks/useMyBookings';
 
 export function AccessScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { status, code, isSecretOld } = useDoorPass();
   const { refetch } = useAccessSync();
   const next = useNextBooking();

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DeletionRequest } from '@components/profile/DeletionRequest';
 import { DetailsCard } from '@components/profile/DetailsCard';
@@ -10,11 +9,12 @@ import { Card } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
 import { Screen } from '@components/ui/Screen';
 import { SectionTitle } from '@components/ui/SectionTitle';
+import { useWording } from '@contexts/Wording';
 import { useRefreshTopics } from '@hooks/useRefreshTopics';
 import { navigate } from '@routes/navigation';
 
 export function AccountScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen onRefresh={useRefreshTopics('profile', 'access')}>
       <IdentityCard />

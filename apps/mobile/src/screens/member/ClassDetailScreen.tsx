@@ -1,6 +1,5 @@
 import { classEnd } from '@center/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '@components/booking/ActionBar';
 import { AttendeeCard } from '@components/booking/AttendeeCard';
@@ -10,14 +9,13 @@ import { DetailHeader } from '@components/ui/DetailHeader';
 import { Pill } from '@components/ui/Pill';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
-import { useDisciplineLook } from '@hooks/useDisciplines';
-import { useFormat } from '@hooks/useFormat';
+import { useDisciplineLook } from '@contexts/DisciplineLooks';
+import { useWording } from '@contexts/Wording';
 import { useClass } from '@hooks/useSchedule';
 import type { ScreenProps } from '@routes/defineScreen';
 
 export function ClassDetailScreen({ route }: ScreenProps<{ id: string }>): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const lookOf = useDisciplineLook();
   const { session, detail } = useClass(route.params.id);
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MembersOnly } from '@components/community/MembersOnly';
 import { PostCard } from '@components/community/PostCard';
@@ -10,12 +9,13 @@ import { ListHeader } from '@components/ui/ListHeader';
 import { ListScreen } from '@components/ui/ListScreen';
 import { OfflineNotice } from '@components/ui/OfflineNotice';
 import { QueryView } from '@components/ui/QueryView';
+import { useWording } from '@contexts/Wording';
 import { useOnline } from '@hooks/useOnline';
 import { absenceOf, useFeed } from '@hooks/usePosts';
 import { navigate } from '@routes/navigation';
 
 export function CommunityScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const online = useOnline();
   const feed = useFeed();
   const isLocked = absenceOf(feed) === 'locked';

@@ -3,7 +3,6 @@ import { postTextInput } from '@center/core/contracts/community';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { DraftPhotos } from '@components/community/DraftPhotos';
 import { Button } from '@components/ui/Button';
@@ -14,6 +13,7 @@ import { FormField } from '@components/ui/FormField';
 import { InlineError } from '@components/ui/InlineError';
 import { OfflineNotice } from '@components/ui/OfflineNotice';
 import { Screen } from '@components/ui/Screen';
+import { useWording } from '@contexts/Wording';
 import { useOnline } from '@hooks/useOnline';
 import { usePhotoPicker } from '@hooks/usePhotoPicker';
 import { usePublishPost } from '@hooks/usePublishPost';
@@ -21,7 +21,7 @@ import { navigate } from '@routes/navigation';
 import { showToast } from '@utils/toast';
 
 export function ComposeScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const online = useOnline();
   const publish = usePublishPost();
   const { control, handleSubmit } = useForm({

@@ -1,16 +1,16 @@
 import { useCallback, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PersonalDetailsForm } from '@components/profile/PersonalDetailsForm';
 import { Card } from '@components/ui/Card';
 import { DetailHeader } from '@components/ui/DetailHeader';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
+import { useWording } from '@contexts/Wording';
 import { navigate } from '@routes/navigation';
 import { showToast } from '@utils/toast';
 
 export function EditProfileScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const finish = useCallback(() => {
     showToast(t('profile.saved'));
     navigate('Profile');

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { CalendarFeedSheet } from '@components/booking/CalendarFeedSheet';
@@ -13,11 +12,12 @@ import { ListRow } from '@components/ui/ListRow';
 import { ListScreen } from '@components/ui/ListScreen';
 import { QueryView } from '@components/ui/QueryView';
 import { Segmented } from '@components/ui/Segmented';
+import { useWording } from '@contexts/Wording';
 import { usePastBookings, useUpcomingBookings } from '@hooks/useMyBookings';
 import { navigate } from '@routes/navigation';
 
 export function MyBookingsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [when, setWhen] = useState<'upcoming' | 'past'>('upcoming');
   const [isSharing, setSharing] = useState(false);
   const queries = { upcoming: useUpcomingBookings(), past: usePastBookings() };

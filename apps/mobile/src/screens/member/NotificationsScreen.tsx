@@ -1,6 +1,5 @@
 import { MINUTE } from '@center/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { InboxRow } from '@components/inbox/InboxRow';
 import { DetailHeader } from '@components/ui/DetailHeader';
@@ -9,11 +8,12 @@ import { IconButton } from '@components/ui/IconButton';
 import { InlineError } from '@components/ui/InlineError';
 import { ListScreen } from '@components/ui/ListScreen';
 import { QueryView } from '@components/ui/QueryView';
+import { useWording } from '@contexts/Wording';
 import { useInbox, useMarkRead, useOpenNotice } from '@hooks/useInbox';
 import { useNow } from '@hooks/useNow';
 
 export function NotificationsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const inbox = useInbox();
   const markRead = useMarkRead();
   const open = useOpenNotice();

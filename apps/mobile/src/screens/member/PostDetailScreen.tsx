@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CommentForm } from '@components/community/CommentForm';
 import { CommentRow } from '@components/community/CommentRow';
@@ -14,13 +13,14 @@ import { Screen } from '@components/ui/Screen';
 import { SectionTitle } from '@components/ui/SectionTitle';
 import { SkeletonCards } from '@components/ui/Skeleton';
 import { Text } from '@components/ui/Text';
+import { useWording } from '@contexts/Wording';
 import { useComments } from '@hooks/useComments';
 import { absenceOf, usePost } from '@hooks/usePosts';
 import type { ScreenProps } from '@routes/defineScreen';
 import { navigate } from '@routes/navigation';
 
 export function PostDetailScreen({ route }: ScreenProps<{ id: string }>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { id } = route.params;
   const query = usePost(id);
   const comments = useComments(id);

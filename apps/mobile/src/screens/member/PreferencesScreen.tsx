@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LanguagePicker } from '@components/language/LanguagePicker';
 import { LeaveButtons } from '@components/preferences/LeaveButtons';
@@ -10,9 +9,10 @@ import { DetailHeader } from '@components/ui/DetailHeader';
 import { OfflineNotice } from '@components/ui/OfflineNotice';
 import { Screen } from '@components/ui/Screen';
 import { SectionTitle } from '@components/ui/SectionTitle';
+import { useWording } from '@contexts/Wording';
 
 export function PreferencesScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen header={<DetailHeader title={t('preferences.title')} />}>
       <OfflineNotice message={t('preferences.offline')} />

@@ -1,6 +1,5 @@
 import { entitlementAt, MINUTE } from '@center/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ReceiptCard } from '@components/shop/ReceiptCard';
 import { Button } from '@components/ui/Button';
@@ -8,6 +7,7 @@ import { DetailHeader } from '@components/ui/DetailHeader';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { SkeletonCards } from '@components/ui/Skeleton';
+import { useWording } from '@contexts/Wording';
 import { useNow } from '@hooks/useNow';
 import { useSale } from '@hooks/useShop';
 import type { ScreenProps } from '@routes/defineScreen';
@@ -16,7 +16,7 @@ import { navigate, returnTo } from '@routes/navigation';
 type Props = ScreenProps<{ id: string; classId?: string }>;
 
 export function ReceiptScreen({ route: { params } }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const sale = useSale(params.id);
   const now = useNow(MINUTE);
 

@@ -1,8 +1,7 @@
 import { addDays, weekStart, type LocalDate } from '@center/core';
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { ClassesOf, type ScheduleView } from '@components/schedule/ClassesOf';
 import { DatePager } from '@components/schedule/DatePager';
@@ -18,11 +17,13 @@ import { ListHeader } from '@components/ui/ListHeader';
 import { Screen } from '@components/ui/Screen';
 import { Segmented } from '@components/ui/Segmented';
 import { Skeleton } from '@components/ui/Skeleton';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useNeighbouringWeeks, useWeek } from '@hooks/useSchedule';
 import { useToday } from '@hooks/useToday';
 
 export function ScheduleScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const today = useToday();
   const [view, setView] = useState<ScheduleView>('day');
   const [disciplineId, setDisciplineId] = useState<string | null>(null);

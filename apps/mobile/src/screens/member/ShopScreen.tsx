@@ -1,6 +1,5 @@
 import { addDays, DAY_PASS_MAX_DAYS_AHEAD } from '@center/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ProductList } from '@components/shop/ProductList';
 import { DetailHeader } from '@components/ui/DetailHeader';
@@ -8,6 +7,7 @@ import { EmptyState } from '@components/ui/EmptyState';
 import { OfflineNotice } from '@components/ui/OfflineNotice';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
+import { useWording } from '@contexts/Wording';
 import { useProducts } from '@hooks/useShop';
 import { useToday } from '@hooks/useToday';
 import type { ScreenProps } from '@routes/defineScreen';
@@ -17,7 +17,7 @@ import { navigate } from '@routes/navigation';
 type Params = { day?: string; classId?: string } | undefined;
 
 export function ShopScreen({ route: { params } }: ScreenProps<Params>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const products = useProducts();
   const today = useToday();
   const days = Array.from({ length: DAY_PASS_MAX_DAYS_AHEAD + 1 }, (_, n) => addDays(today, n));

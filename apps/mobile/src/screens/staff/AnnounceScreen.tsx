@@ -3,7 +3,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AudienceCard } from '@components/staff/AudienceCard';
 import { SubmitBar } from '@components/staff/SubmitBar';
@@ -13,6 +12,7 @@ import { DetailHeader } from '@components/ui/DetailHeader';
 import { DiscardGuard } from '@components/ui/DiscardGuard';
 import { FormField } from '@components/ui/FormField';
 import { Screen } from '@components/ui/Screen';
+import { useWording } from '@contexts/Wording';
 import { useAnnounce } from '@hooks/useTimetable';
 import type { ScreenProps } from '@routes/defineScreen';
 import { showToast } from '@utils/toast';
@@ -22,7 +22,7 @@ const resolver = zodResolver(announcementInput.omit({ session_id: true }));
 export function AnnounceScreen({
   route,
 }: ScreenProps<{ classId?: string } | undefined>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useNavigation();
   const announce = useAnnounce();
   const [classId, setClassId] = useState(route.params?.classId);

@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CatalogCard } from '@components/setup/CatalogCard';
 import { DisciplineSheet } from '@components/setup/DisciplineSheet';
@@ -9,13 +7,13 @@ import { StaffOffline } from '@components/staff/StaffOffline';
 import { DetailHeader } from '@components/ui/DetailHeader';
 import { Pill } from '@components/ui/Pill';
 import { Screen } from '@components/ui/Screen';
+import { View } from '@components/ui/View';
+import { useWording } from '@contexts/Wording';
 import { useDisciplines } from '@hooks/useDisciplines';
-import { useFormat } from '@hooks/useFormat';
 import { useAllProducts } from '@hooks/useSetup';
 
 export function CatalogScreen(): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const products = useAllProducts();
   const disciplines = useDisciplines();
 

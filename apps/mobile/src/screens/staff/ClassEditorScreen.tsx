@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ClassForm } from '@components/timetable/ClassForm';
 import { DetailHeader } from '@components/ui/DetailHeader';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
 import { useCreateClasses } from '@hooks/useTimetable';
 import type { ScreenProps } from '@routes/defineScreen';
@@ -15,7 +15,7 @@ import { showToast } from '@utils/toast';
 export function ClassEditorScreen({
   route,
 }: ScreenProps<{ day?: string } | undefined>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const zone = useCenter().time_zone;
   const create = useCreateClasses();
   const [initial] = useState(() => blankClass(route.params?.day, serverNow(), zone));

@@ -1,7 +1,6 @@
 import { daysBetween } from '@center/core';
 import type { Profile } from '@center/core/contracts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MemberRow } from '@components/members/MemberRow';
 import { Card } from '@components/ui/Card';
@@ -10,16 +9,15 @@ import { EmptyState } from '@components/ui/EmptyState';
 import { Pill } from '@components/ui/Pill';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
+import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
-import { useFormat } from '@hooks/useFormat';
 import { useDeletionQueue } from '@hooks/useMembers';
 import { useToday } from '@hooks/useToday';
 import { navigate } from '@routes/navigation';
 import { deletionDueOn } from '@utils/members';
 
 function DeletionRow({ member }: { member: Profile }): ReactElement | null {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const zone = useCenter().time_zone;
   const today = useToday();
   if (!member.deletion_requested_at) return null;
@@ -46,7 +44,7 @@ function DeletionRow({ member }: { member: Profile }): ReactElement | null {
 }
 
 export function DeletionsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const queue = useDeletionQueue();
 
   return (

@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MemberSearch } from '@components/members/MemberSearch';
 import { SaleForm } from '@components/members/SaleForm';
@@ -7,6 +6,7 @@ import { Card } from '@components/ui/Card';
 import { DetailHeader } from '@components/ui/DetailHeader';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
+import { useWording } from '@contexts/Wording';
 import { useMemberFile } from '@hooks/useMembers';
 import type { ScreenProps } from '@routes/defineScreen';
 
@@ -24,7 +24,7 @@ function SaleToMember({ id, header }: { id: string; header: ReactNode }): ReactE
 export function DeskSaleScreen({
   route,
 }: ScreenProps<{ memberId?: string } | undefined>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [chosen, setChosen] = useState<{ id?: string; email: string }>();
   const memberId = route.params?.memberId ?? chosen?.id;
   const header = (

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DoorKeyCard } from '@components/setup/DoorKeyCard';
 import { NewDoorSheet } from '@components/setup/NewDoorSheet';
@@ -13,13 +12,12 @@ import { ListRow } from '@components/ui/ListRow';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { SERVER_ADDRESS } from '@configs/serverAddress';
-import { useFormat } from '@hooks/useFormat';
+import { useWording } from '@contexts/Wording';
 import { useDoors, type KeyedDoor } from '@hooks/useSetup';
 import { navigate } from '@routes/navigation';
 
 export function DoorsScreen(): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const doors = useDoors();
   const [isAdding, setAdding] = useState(false);
   const [added, setAdded] = useState<KeyedDoor[]>([]);

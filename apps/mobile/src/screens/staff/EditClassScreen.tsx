@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CancelClassSheet } from '@components/timetable/CancelClassSheet';
 import { EditClassForm } from '@components/timetable/EditClassForm';
@@ -8,11 +7,12 @@ import { DetailHeader } from '@components/ui/DetailHeader';
 import { EmptyState } from '@components/ui/EmptyState';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
+import { useWording } from '@contexts/Wording';
 import { useRoster } from '@hooks/useTimetable';
 import type { ScreenProps } from '@routes/defineScreen';
 
 export function EditClassScreen({ route }: ScreenProps<{ id: string }>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useNavigation();
   const query = useRoster(route.params.id);
   const [isCancelling, setCancelling] = useState(false);

@@ -1,6 +1,5 @@
 import { MINUTE } from '@center/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EntryCard } from '@components/members/EntryCard';
 import { Button } from '@components/ui/Button';
@@ -8,12 +7,13 @@ import { DetailHeader } from '@components/ui/DetailHeader';
 import { EmptyState } from '@components/ui/EmptyState';
 import { ListScreen } from '@components/ui/ListScreen';
 import { QueryView } from '@components/ui/QueryView';
+import { useWording } from '@contexts/Wording';
 import { useEntries } from '@hooks/useMembers';
 import { useNow } from '@hooks/useNow';
 import { navigate } from '@routes/navigation';
 
 export function EntriesScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const now = useNow(MINUTE);
   const entries = useEntries();
 

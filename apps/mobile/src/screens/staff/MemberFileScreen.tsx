@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AccountCard } from '@components/members/AccountCard';
 import { DeletionNotice } from '@components/members/DeletionNotice';
@@ -12,11 +11,12 @@ import { DetailHeader } from '@components/ui/DetailHeader';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { SectionTitle } from '@components/ui/SectionTitle';
+import { useWording } from '@contexts/Wording';
 import { useMemberFile } from '@hooks/useMembers';
 import type { ScreenProps } from '@routes/defineScreen';
 
 export function MemberFileScreen({ route }: ScreenProps<{ id: string }>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const query = useMemberFile(route.params.id);
 
   return (

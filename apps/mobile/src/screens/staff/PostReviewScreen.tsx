@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FlaggedPostCard } from '@components/community/FlaggedPostCard';
 import { DetailHeader } from '@components/ui/DetailHeader';
@@ -8,12 +7,13 @@ import { ListScreen } from '@components/ui/ListScreen';
 import { OfflineNotice } from '@components/ui/OfflineNotice';
 import { QueryView } from '@components/ui/QueryView';
 import { Segmented } from '@components/ui/Segmented';
+import { useWording } from '@contexts/Wording';
 import { useFlaggedPosts } from '@hooks/useModeration';
 
 const STATES = ['reported', 'hidden'] as const;
 
 export function PostReviewScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [state, setState] = useState<(typeof STATES)[number]>('reported');
   const posts = useFlaggedPosts(state);
 

@@ -1,6 +1,5 @@
 import { classEnd } from '@center/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AddMember } from '@components/roster/AddMember';
 import { ClassActions } from '@components/roster/ClassActions';
@@ -8,14 +7,13 @@ import { RosterLists } from '@components/roster/RosterLists';
 import { DetailHeader } from '@components/ui/DetailHeader';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
-import { useDisciplineLook } from '@hooks/useDisciplines';
-import { useFormat } from '@hooks/useFormat';
+import { useDisciplineLook } from '@contexts/DisciplineLooks';
+import { useWording } from '@contexts/Wording';
 import { useRoster } from '@hooks/useTimetable';
 import type { ScreenProps } from '@routes/defineScreen';
 
 export function RosterScreen({ route }: ScreenProps<{ id: string }>): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useWording();
   const lookOf = useDisciplineLook();
   const query = useRoster(route.params.id);
   const session = query.data?.session;

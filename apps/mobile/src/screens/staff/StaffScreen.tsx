@@ -1,6 +1,5 @@
 import type { LocalDate } from '@center/core';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionTiles } from '@components/staff/ActionTiles';
 import { DayClasses } from '@components/staff/DayClasses';
@@ -9,12 +8,13 @@ import { StaffOffline } from '@components/staff/StaffOffline';
 import { Card } from '@components/ui/Card';
 import { ListHeader } from '@components/ui/ListHeader';
 import { Screen } from '@components/ui/Screen';
+import { useWording } from '@contexts/Wording';
 import { useRefreshTopics } from '@hooks/useRefreshTopics';
 import { useToday } from '@hooks/useToday';
 import { navigate } from '@routes/navigation';
 
 export function StaffScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const refresh = useRefreshTopics('schedule', 'staff', 'posts');
   const today = useToday();
   // Until another day is chosen it follows today, for a reception computer that stays on overnight.
