@@ -3,7 +3,7 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
-  type QueryOptions,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
@@ -15,7 +15,10 @@ function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 export function usePagedList<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor?: string) => Promise<Page<Item>>,
-  options?: Pick<QueryOptions, 'gcTime' | 'meta'> & { staleTime?: number },
+  options?: Pick<
+    UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, string | undefined>,
+    'enabled' | 'gcTime' | 'meta' | 'staleTime'
+  >,
 ): UseInfiniteQueryResult<Item[]> {
   return useInfiniteQuery({
     queryKey,

@@ -1,4 +1,5 @@
 import type { Page, Post } from '@center/core/contracts';
+import { useIsFocused } from '@react-navigation/native';
 import {
   useMutation,
   useQuery,
@@ -36,7 +37,9 @@ function refreshInFeed(client: QueryClient, post: Post): void {
     ...page,
     items: page.items.map((item) => (item.id === post.id ? post : item)),
   }));
-  client.setQueryData(postKeys.feed, { ...feed.data, pages }, { updatedAt: feed.dataUpdatedAt });
+  // The rest of the feed is as stale as it was.
+  const updatedAt = feed.isInvalidated ? 0 : feed.dataUpdatedAt;
+  client.setQueryData(postKeys.feed, { ...feed.data, pages }, { updatedAt });
 }
 
 /** A refusal that outranks whatever was loaded before it. */
@@ -45,8 +48,12 @@ export function absenceOf({ error }: { error: unknown }): 'locked' | 'gone' | un
   return isGone(error) ? 'gone' : undefined;
 }
 
+/** Out of sight it loads once, to be ready, and catches up with the news when it is looked at. */
 export function useFeed(): UseInfiniteQueryResult<Post[]> {
-  return usePagedList(postKeys.feed, communityService.feed);
+  const isFocused = useIsFocused();
+  return usePagedList(postKeys.feed, communityService.feed, {
+    enabled: ({ state }) => isFocused || state.status === 'pending',
+  });
 }
 
 export function usePost(id: string): UseQueryResult<Post> {

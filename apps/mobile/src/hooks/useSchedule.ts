@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '@center/core';
+import { addDays, SECOND, type LocalDate } from '@center/core';
 import type { Booking, ClassDetail, ScheduledClass, ScheduleWeek } from '@center/core/contracts';
 import { useIsFocused } from '@react-navigation/native';
 import {
@@ -10,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { queryClient } from '@configs/queryClient';
 import { scheduleService } from '@services/schedule.service';
 
 export const scheduleKeys = {
@@ -44,6 +45,19 @@ export function useNeighbouringWeeks(monday: LocalDate): void {
   }, [client, monday]);
 }
 
+function classQuery(id: string): UseQueryOptions<ClassDetail> {
+  return {
+    queryKey: scheduleKeys.detail(id),
+    queryFn: () => scheduleService.detail(id),
+    staleTime: SECOND,
+  };
+}
+
+/** Asked for as the finger lands, a class's attendees are often there by the time it lifts. */
+export function prefetchClass(id: string): void {
+  void queryClient.prefetchQuery(classQuery(id));
+}
+
 function storedClass(client: QueryClient, id: string): ScheduledClass | undefined {
   return client
     .getQueriesData<ScheduleWeek>({ queryKey: scheduleKeys.weeks })
@@ -59,12 +73,7 @@ interface ClassQuery {
 
 export function useClass(id: string): ClassQuery {
   const client = useQueryClient();
-  const detail = useQuery({
-    queryKey: scheduleKeys.detail(id),
-    queryFn: () => scheduleService.detail(id),
-    staleTime: 0,
-    ...useWhileInFront(),
-  });
+  const detail = useQuery({ ...classQuery(id), ...useWhileInFront() });
   return { detail, session: detail.data ?? storedClass(client, id) };
 }
 

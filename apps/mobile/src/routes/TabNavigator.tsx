@@ -12,8 +12,7 @@ import { tabRoutes } from './table';
 
 const Tabs = createBottomTabNavigator();
 
-/** These are one frame away from the start. The others would fetch what may never be looked at. */
-const DRAWN_AHEAD = ['Access', 'Schedule', 'Profile'];
+const DRAWING_ORDER = ['Access', 'Schedule', 'Home', 'Staff', 'Community', 'Profile'];
 
 export function TabNavigator(): ReactElement {
   const { t } = useWording();
@@ -23,7 +22,7 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: false }}
       tabBar={(props) => !gate && <TabBar {...props} />}
     >
       {tabRoutes
@@ -33,9 +32,9 @@ export function TabNavigator(): ReactElement {
             key={name}
             name={name}
             component={component}
-            options={{ title: t(title), lazy: !DRAWN_AHEAD.includes(name) }}
+            options={{ title: t(title) }}
             layout={({ children }) => (
-              <TabScene>
+              <TabScene turn={DRAWING_ORDER.indexOf(name)}>
                 <Guard audience={audience}>{children}</Guard>
               </TabScene>
             )}

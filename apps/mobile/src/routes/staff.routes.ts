@@ -1,3 +1,5 @@
+import { StaffScreen } from '@screens/staff/StaffScreen';
+
 import { deferred } from './deferred';
 import { defineScreen } from './defineScreen';
 
@@ -5,7 +7,7 @@ export const staffRoutes = {
   Staff: defineScreen({
     path: 'staff',
     title: 'staff.title',
-    component: deferred('StaffScreen'),
+    component: StaffScreen,
     audience: 'staff',
   }),
   ClassEditor: defineScreen({

@@ -18,4 +18,3 @@ export { MemberFileScreen } from './staff/MemberFileScreen';
 export { MembersScreen } from './staff/MembersScreen';
 export { PostReviewScreen } from './staff/PostReviewScreen';
 export { RosterScreen } from './staff/RosterScreen';
-export { StaffScreen } from './staff/StaffScreen';

@@ -1,4 +1,4 @@
-import { daysBetween, localDate, localTime, type ClassTime, type LocalDate } from '@center/core';
+import { daysBetween, localDate, minuteOfDay, type ClassTime, type LocalDate } from '@center/core';
 
 const MINUTES_A_DAY = 24 * 60;
 /** A shorter class is drawn this long, and an hour is tall enough for the shortest to be tapped. */
@@ -36,11 +36,6 @@ interface WeekLayout<Class> {
 interface Span<Class> extends Omit<GridBlock<Class>, 'top' | 'height'> {
   start: number;
   end: number;
-}
-
-export function minuteOfDay(instant: number | string, zone: string): number {
-  const time = localTime(instant, zone);
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
 /** How far down a minute of the day is drawn, or null if the grid does not reach it. */

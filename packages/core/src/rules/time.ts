@@ -46,18 +46,24 @@ export function toIso(instant: Instant): string {
   return new Date(instant).toISOString();
 }
 
-function wallClock(instant: Instant, zone: string): string {
+/** The instant at which clocks in UTC read what the center's read at `instant`. */
+function wallClock(instant: Instant, zone: string): number {
   const at = toMillis(instant);
-  return toIso(at + zoneNamed(zone).offset(at) * MINUTE);
+  return at + zoneNamed(zone).offset(at) * MINUTE;
 }
 
 export function localDate(instant: Instant, zone: string): LocalDate {
-  return wallClock(instant, zone).slice(0, 10);
+  return toIso(wallClock(instant, zone)).slice(0, 10);
+}
+
+/** Minutes since the center's clocks read 00:00. */
+export function minuteOfDay(instant: Instant, zone: string): number {
+  return Math.floor((wallClock(instant, zone) % DAY) / MINUTE);
 }
 
 /** The center's wall time, as `HH:mm`. */
 export function localTime(instant: Instant, zone: string): string {
-  return wallClock(instant, zone).slice(11, 16);
+  return toIso(wallClock(instant, zone)).slice(11, 16);
 }
 
 export function addDays(date: LocalDate, days: number): LocalDate {

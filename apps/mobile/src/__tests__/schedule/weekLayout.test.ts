@@ -1,6 +1,7 @@
+import { minuteOfDay } from '@center/core';
 import * as fc from 'fast-check';
 
-import { layOutWeek, minuteOfDay, offsetOf } from '@utils/weekLayout';
+import { layOutWeek, offsetOf } from '@utils/weekLayout';
 
 const WEEK = { monday: '2027-03-08', zone: 'Europe/Madrid' };
 

@@ -1,21 +1,33 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
-import { useDeferredValue, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 
 import { useGate } from '@hooks/useGate';
 
 import { Scene } from './Scene';
 
-/** A covered tab is drawn in the background, once the stored data is there, and yields to taps. */
-export function TabScene({ children }: PropsWithChildren): ReactElement {
+/** One tab at a time, so that a tap never waits for them all. */
+const TURN_MS = 150;
+
+/** A covered tab is drawn in the background when its turn comes, and is then one frame away. */
+export function TabScene({ turn, children }: PropsWithChildren<{ turn: number }>): ReactElement {
   const isFocused = useIsFocused();
   const isRestoring = useIsRestoring();
   const gate = useGate();
-  const isDrawnAhead = useDeferredValue(!isRestoring && !gate, false);
+  const [isDrawn, setDrawn] = useState(isFocused);
+  if (isFocused && !isDrawn) setDrawn(true);
 
-  // A tab that is opened and covered again before its turn comes must keep its state.
-  const [wasOpened, setOpened] = useState(isFocused);
-  if (isFocused && !wasOpened) setOpened(true);
+  useEffect(() => {
+    if (isDrawn || isRestoring || gate) return;
+    const timer = setTimeout(() => startTransition(() => setDrawn(true)), turn * TURN_MS);
+    return () => clearTimeout(timer);
+  }, [isDrawn, isRestoring, gate, turn]);
 
-  return <Scene>{(wasOpened || isDrawnAhead) && children}</Scene>;
+  return <Scene>{isDrawn && children}</Scene>;
 }

@@ -8,15 +8,19 @@ import { SectionTitle } from '@components/ui/SectionTitle';
 import { Text } from '@components/ui/Text';
 import { useWording } from '@contexts/Wording';
 import { useNow } from '@hooks/useNow';
+import { useScreenful } from '@hooks/useScreenful';
 
 import { RosterEntrySheet } from './RosterEntrySheet';
 import { RosterRow } from './RosterRow';
+
+const FIRST_SCREENFUL = 8;
 
 export function RosterLists({ roster }: { roster: Roster }): ReactElement {
   const { t } = useWording();
   const now = useNow(MINUTE);
   const [opened, setOpened] = useState<RosterEntry>();
   const { session, attendees, waitlist } = roster;
+  const drawn = useScreenful(attendees, FIRST_SCREENFUL);
   const takesAttendance = hasStarted(session, now + ENTRY_BEFORE_START_MS);
   const here = attendees.filter(({ status }) => status === 'attended').length;
   const taken = attendees.length;
@@ -43,7 +47,7 @@ export function RosterLists({ roster }: { roster: Roster }): ReactElement {
         <Text variant="small" aria-live="polite" className="-mt-2">
           {taken > 0 ? note : t('booking.attendees.none')}
         </Text>
-        {attendees.map(rowOf)}
+        {drawn.map(rowOf)}
       </Card>
       {waitlist.length > 0 && (
         <Card testID="waitlist">

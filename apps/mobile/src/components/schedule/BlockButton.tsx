@@ -8,15 +8,16 @@ import { BLOCK_LINE_HEIGHT, type BlockFace } from '@utils/blockFace';
 export interface BlockButtonProps {
   face: BlockFace;
   frame: { top: number; height: number; left: `${number}%`; width: `${number}%` };
+  onPressIn: () => void;
   onPress: () => void;
 }
 
-export function BlockButton({ face, frame, onPress }: BlockButtonProps): ReactElement {
+export function BlockButton({ face, frame, ...handlers }: BlockButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={face.label}
-      onPress={onPress}
+      {...handlers}
       className="absolute items-center overflow-hidden rounded-[9px] border border-white pt-1.5 active:opacity-70"
       style={{ ...frame, backgroundColor: face.ground }}
     >

@@ -10,15 +10,13 @@ import { colors } from '@constants/theme';
 import { useDisciplineLook } from '@contexts/DisciplineLooks';
 import { useWording, type Format } from '@contexts/Wording';
 import { useNow } from '@hooks/useNow';
+import { prefetchClass } from '@hooks/useSchedule';
 import { navigate } from '@routes/navigation';
 import { isOver, standingOf } from '@utils/standing';
 
 import { Faces } from './Faces';
 import { Occupancy } from './Occupancy';
 import { StandingPill } from './StandingPill';
-
-/** A browser then neither lays out nor paints the cards that are scrolled away. */
-const SKIPPED_OUT_OF_VIEW = 'web:[content-visibility:auto] web:[contain-intrinsic-size:auto_7rem]';
 
 export function openClass(id: string): void {
   navigate('ClassDetail', { id });
@@ -58,13 +56,9 @@ export const ClassCard = memo(function ClassCard({
   const struck = session.status === 'cancelled' ? 'line-through' : '';
 
   return (
-    <Card
-      flush
-      className={SKIPPED_OUT_OF_VIEW}
-      stripe={over ? colors.faded : discipline.color}
-      testID={`class-${session.id}`}
-    >
+    <Card flush stripe={over ? colors.faded : discipline.color} testID={`class-${session.id}`}>
       <Touchable
+        onPressIn={() => prefetchClass(session.id)}
         onPress={() => onPress(session.id)}
         className="gap-2 rounded-3xl px-4 pb-3.5 pt-[18px]"
       >

@@ -6,24 +6,37 @@ import { View } from '@components/ui/View';
 import { ClassCard } from './ClassCard';
 
 const FIRST_SCREENFUL = 5;
+/** A browser then neither lays out nor paints the cards that are scrolled away. */
+const SKIPS_OUT_OF_VIEW =
+  'web:*:[content-visibility:auto] web:*:[contain-intrinsic-size:auto_7rem]';
+const OUTDATED = 'opacity-0 web:[content-visibility:hidden]';
 
 interface Props {
   sessions: ScheduledClass[];
   onPress?: (id: string) => void;
 }
 
-/** Paints the cards in view first, and those below them right after. */
+/**
+ * Paints the cards in view first, and those below them right after. Cards keep no state, and
+ * rewriting one for another day costs less than building it, so they are keyed by place.
+ */
 export function ClassList({ sessions, onPress }: Props): ReactElement {
-  const later = useDeferredValue(sessions, []);
-  const isSameList = later[0]?.id === sessions[0]?.id;
-  const below = isSameList ? later.slice(FIRST_SCREENFUL, sessions.length) : [];
+  const earlier = useDeferredValue(sessions, []);
+  const inView = sessions.slice(0, FIRST_SCREENFUL);
+  const below = earlier.slice(FIRST_SCREENFUL);
+  const isOutdated = earlier[0]?.id !== sessions[0]?.id || earlier.length !== sessions.length;
 
+  const cardOf = (session: ScheduledClass, place: number): ReactElement => (
+    <ClassCard key={place} session={session} onPress={onPress} />
+  );
   return (
     <View className="gap-3">
-      {[...sessions.slice(0, FIRST_SCREENFUL), ...below].map((session, index) => (
-        // Cards keep no state, and rewriting one for another day costs less than building it.
-        <ClassCard key={index} session={session} onPress={onPress} />
-      ))}
+      {inView.map(cardOf)}
+      {below.length > 0 && (
+        <View className={`gap-3 ${SKIPS_OUT_OF_VIEW} ${isOutdated ? OUTDATED : ''}`}>
+          {below.map((one, place) => !inView.some(({ id }) => id === one.id) && cardOf(one, place))}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ScheduledClass } from '@center/core/contracts';
 import { memo, type ReactElement } from 'react';
 
+import { prefetchClass } from '@hooks/useSchedule';
 import { blockFace, type FaceContext } from '@utils/blockFace';
 import type { GridBlock } from '@utils/weekLayout';
 
@@ -19,7 +20,7 @@ export const GridBlockView = memo(function GridBlockView({
   context,
   onPress,
 }: Props): ReactElement {
-  const { day, lane, lanes, top, height } = block;
+  const { classes, day, lane, lanes, top, height } = block;
   return (
     <BlockButton
       face={blockFace(block, context)}
@@ -29,6 +30,7 @@ export const GridBlockView = memo(function GridBlockView({
         left: `${(day + lane / lanes) * DAY_WIDTH}%`,
         width: `${DAY_WIDTH / lanes}%`,
       }}
+      onPressIn={() => classes.length === 1 && prefetchClass(classes[0].id)}
       onPress={() => onPress(block)}
     />
   );

@@ -1,6 +1,6 @@
-import { daysBetween, localDate, MINUTE, type LocalDate } from '@center/core';
+import { daysBetween, localDate, MINUTE, minuteOfDay, type LocalDate } from '@center/core';
 import type { ScheduledClass } from '@center/core/contracts';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Sheet } from '@components/ui/Sheet';
@@ -9,8 +9,7 @@ import { useDisciplineLook } from '@contexts/DisciplineLooks';
 import { useWording } from '@contexts/Wording';
 import { useCenter } from '@hooks/useCenter';
 import { useNow } from '@hooks/useNow';
-import { useSecondPass } from '@hooks/useSecondPass';
-import { layOutWeek, minuteOfDay, offsetOf, type GridBlock } from '@utils/weekLayout';
+import { layOutWeek, offsetOf, type GridBlock } from '@utils/weekLayout';
 
 import { openClass } from './ClassCard';
 import { ClassList } from './ClassList';
@@ -21,7 +20,20 @@ import { AXIS_WIDTH, GridHours } from './GridHours';
 const MAX_WIDTH = 1152;
 const CHROME_WIDTH = 40 + AXIS_WIDTH;
 const LANE_WIDTH = 44;
-const HEADER_HEIGHT = 300;
+/** The header above the grid and the tab bar below it. */
+const CHROME_HEIGHT = 340;
+
+type Block = GridBlock<ScheduledClass>;
+
+/** The blocks above `fold` change with the tap. Those below it, out of view, follow right after. */
+function useInViewFirst(blocks: Block[], fold: number): Block[] {
+  const earlier = useDeferredValue(blocks, []);
+  if (earlier === blocks) return blocks;
+  return [
+    ...blocks.filter(({ top }) => top < fold),
+    ...earlier.filter(({ top }) => top >= fold),
+  ].sort((a, b) => a.day - b.day);
+}
 
 interface Props {
   monday: LocalDate;
@@ -46,12 +58,12 @@ export function WeekGrid({ monday, sessions }: Props): ReactElement {
     () => ({ t, format, lookOf, now, dayWidth }),
     [t, format, lookOf, now, dayWidth],
   );
-  const isSecondPass = useSecondPass(`${monday} ${sessions.length}`);
+  const drawn = useInViewFirst(blocks, height - CHROME_HEIGHT);
   const today = daysBetween(monday, localDate(now, zone));
   const nowOffset = today >= 0 && today < 7 ? offsetOf(rows, minuteOfDay(now, zone)) : null;
 
   const open = useCallback(
-    ({ classes }: GridBlock<ScheduledClass>) => {
+    ({ classes }: Block) => {
       if (classes.length === 1) openClass(classes[0].id);
       else setSheet({ title: format.day(classes[0].starts_at), ids: classes.map(({ id }) => id) });
     },
@@ -67,17 +79,15 @@ export function WeekGrid({ monday, sessions }: Props): ReactElement {
     <View>
       <GridHours rows={rows} />
       <View className="absolute inset-y-0 right-0" style={{ left: AXIS_WIDTH }}>
-        {blocks
-          .filter(({ top }) => isSecondPass || top < height - HEADER_HEIGHT)
-          .map((block) => (
-            // Keyed by place: most weeks have the same timetable, so their blocks are only rewritten.
-            <GridBlockView
-              key={`${block.day} ${block.top} ${block.lane}`}
-              block={block}
-              context={context}
-              onPress={open}
-            />
-          ))}
+        {drawn.map((block) => (
+          // Keyed by place: most weeks have the same timetable, so their blocks are only rewritten.
+          <GridBlockView
+            key={`${block.day} ${block.top} ${block.lane}`}
+            block={block}
+            context={context}
+            onPress={open}
+          />
+        ))}
         {nowOffset !== null && (
           <View
             role="img"

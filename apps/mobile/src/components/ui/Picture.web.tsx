@@ -8,6 +8,7 @@ export function Picture({ uri, label, fit = 'cover', onShape }: PictureProps): R
       key={uri}
       src={uri}
       alt={label}
+      loading="lazy"
       decoding="async"
       draggable={false}
       className="absolute inset-0 h-full w-full"

@@ -8,6 +8,8 @@ export interface TouchableProps
     Pick<ViewProps, 'aria-label' | 'children' | 'className' | 'role' | 'style' | 'testID'>,
     Pick<PressableProps, 'aria-busy' | 'aria-checked' | 'aria-selected' | 'aria-valuetext'> {
   onPress?: () => void;
+  /** When the finger lands, which may yet turn out to be a scroll. */
+  onPressIn?: () => void;
   disabled?: boolean;
   /** The language of its text, where that is not the app's. */
   lang?: string;

@@ -9,6 +9,7 @@ export function Touchable({
   style,
   testID,
   onPress,
+  onPressIn,
   ...shared
 }: TouchableProps): ReactElement {
   return (
@@ -17,6 +18,7 @@ export function Touchable({
       className={`view min-h-11 touch-manipulation select-none enabled:active:opacity-70 ${className}`}
       style={cssOf(style)}
       data-testid={testID}
+      onPointerDown={onPressIn}
       onClick={() => onPress?.()}
       {...shared}
     />

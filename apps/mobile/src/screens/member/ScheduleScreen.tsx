@@ -1,6 +1,6 @@
 import { addDays, weekStart, type LocalDate } from '@center/core';
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { ClassesOf, type ScheduleView } from '@components/schedule/ClassesOf';
@@ -35,18 +35,15 @@ export function ScheduleScreen(): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   useNeighbouringWeeks(monday);
   useScrollToTop(scrollRef);
+  useLayoutEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [chosenDay, view]);
 
   const move = useCallback(
-    (days: number) => {
-      setChosenDay((chosen) => addDays(chosen ?? today, days));
-      scrollRef.current?.scrollTo({ y: 0, animated: false });
-    },
+    (days: number) => setChosenDay((chosen) => addDays(chosen ?? today, days)),
     [today],
   );
   const showDay = useCallback((date: LocalDate) => {
     setChosenDay(date);
     setView('day');
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, []);
   const showToday = useCallback(() => setChosenDay(null), []);
 
