@@ -13,10 +13,12 @@ import { persistOptions, queryClient } from '@configs/queryClient';
 import { DisciplineLooksProvider } from '@contexts/DisciplineLooks';
 import { WordingProvider } from '@contexts/Wording';
 import { useCenterSync } from '@hooks/useCenter';
+import { dropRemindersOnLeaving } from '@hooks/useReminders';
 import { useStartup } from '@hooks/useStartup';
 import { RootNavigator } from '@routes/RootNavigator';
 
 watchDevice();
+dropRemindersOnLeaving();
 
 function Restored(): ReactElement {
   useCenterSync();

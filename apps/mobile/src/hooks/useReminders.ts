@@ -19,10 +19,12 @@ function replaceReminders(reminders: Reminder[]): void {
   push.setReminders(reminders).catch(() => undefined);
 }
 
-// Not an effect's clean-up, since a session can also end on the lock screen.
-useSessionStore.subscribe(({ profile }, before) => {
-  if (before.profile && profile?.id !== before.profile.id) replaceReminders([]);
-});
+/** Not an effect's clean-up, since a session can also end on the lock screen. */
+export function dropRemindersOnLeaving(): void {
+  useSessionStore.subscribe(({ profile }, before) => {
+    if (before.profile && profile?.id !== before.profile.id) replaceReminders([]);
+  });
+}
 
 /** Keeps one local reminder, an hour ahead, for each class in which the member has a place. */
 export function useReminders(): void {

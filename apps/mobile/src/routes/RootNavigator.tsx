@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { Scene } from '@components/navigation/Scene';
@@ -49,7 +49,8 @@ export function RootNavigator(): ReactElement {
       theme={THEME}
       linking={linking}
       documentTitle={{ formatter: (options, route) => pageTitle(options?.title, route?.name) }}
-      onReady={() => setCanNavigate(true)}
+      // The first screen is painted before the background work begins.
+      onReady={() => startTransition(() => setCanNavigate(true))}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen

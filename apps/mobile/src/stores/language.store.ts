@@ -23,14 +23,16 @@ interface LanguageState extends Remembered {
 const NOTHING_REMEMBERED: Remembered = { chosen: null, profile: null, sentTo: null };
 
 function localeOf({ chosen, profile }: Remembered): Locale {
-  return chooseLocale({ chosen, profile, device: getLocales().map((tag) => tag.languageTag) });
+  // In a browser, asking for the device's languages is slow enough to delay the door code.
+  const device = (chosen ?? profile) ? [] : getLocales().map((tag) => tag.languageTag);
+  return chooseLocale({ chosen, profile, device });
 }
 
 export const useLanguageStore = create<LanguageState>()(
   persist(
     (): LanguageState => ({
       ...NOTHING_REMEMBERED,
-      locale: localeOf(NOTHING_REMEMBERED),
+      locale: 'en',
       ready: false,
     }),
     {

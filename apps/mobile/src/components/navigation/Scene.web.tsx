@@ -1,24 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { View } from '@components/ui/View';
+import { useWasSeen } from '@hooks/useWasSeen';
 
 /**
- * A covered screen stays in the page. This takes it out of sight and out of the keyboard's way
- * and, unlike `display` or `visibility`, keeps its layout for its return.
+ * A covered screen stays in the page, out of sight and out of the keyboard's way. One that was
+ * drawn ahead is laid out meanwhile. One that has been seen keeps its layout and costs nothing.
  */
 export function Scene({ children }: PropsWithChildren): ReactElement {
-  const isCovered = !useIsFocused();
-  const content = useRef<HTMLDivElement>(null);
-  const hasContent = Boolean(children);
-
-  // Measuring a screen that was drawn ahead lays it out now, and not when it is first opened.
-  useEffect(() => void content.current?.getBoundingClientRect(), [hasContent]);
-
-  return (
-    <div className={`view flex-1 ${isCovered ? '[content-visibility:hidden]' : ''}`}>
-      {/* The navigator switches pointer-events, which every element below would then inherit anew. */}
-      <div ref={content} className="view pointer-events-auto flex-1">
-        {children}
-      </div>
-    </div>
-  );
+  const isFocused = useIsFocused();
+  const covered = useWasSeen() ? '[content-visibility:hidden]' : 'invisible';
+  return <View className={`flex-1 ${isFocused ? '' : covered}`}>{children}</View>;
 }

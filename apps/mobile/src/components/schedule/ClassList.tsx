@@ -2,10 +2,12 @@ import type { ScheduledClass } from '@center/core/contracts';
 import { useDeferredValue, type ReactElement } from 'react';
 
 import { View } from '@components/ui/View';
+import { useWasSeen } from '@hooks/useWasSeen';
 
 import { ClassCard } from './ClassCard';
 
 const FIRST_SCREENFUL = 5;
+const NONE: ScheduledClass[] = [];
 /** A browser then neither lays out nor paints the cards that are scrolled away. */
 const SKIPS_OUT_OF_VIEW =
   'web:*:[content-visibility:auto] web:*:[contain-intrinsic-size:auto_7rem]';
@@ -21,7 +23,7 @@ interface Props {
  * rewriting one for another day costs less than building it, so they are keyed by place.
  */
 export function ClassList({ sessions, onPress }: Props): ReactElement {
-  const earlier = useDeferredValue(sessions, []);
+  const earlier = useDeferredValue(useWasSeen() ? sessions : NONE, NONE);
   const inView = sessions.slice(0, FIRST_SCREENFUL);
   const below = earlier.slice(FIRST_SCREENFUL);
   const isOutdated = earlier[0]?.id !== sessions[0]?.id || earlier.length !== sessions.length;

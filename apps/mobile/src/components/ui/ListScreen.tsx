@@ -17,6 +17,9 @@ import { View } from './View';
 // be idle, which it is not while someone scrolls against the end of the list.
 if (Platform.OS === 'web') InteractionManager.setDeadline(5);
 
+/** As a flex column, a browser would lay out all the rows again for each one that is added. */
+const ROWS = 'web:block';
+
 interface Props<Item> extends FrameProps, Omit<FlatListProps<Item>, 'onRefresh'> {
   /** What stands above the rows and scrolls with them, such as a `ListHeader`. */
   children?: ReactNode;
@@ -48,7 +51,7 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame header={header} footer={footer} testID={testID}>
       <FlatList
-        contentContainerClassName={`${columns.regular} grow p-4`}
+        contentContainerClassName={`${columns.regular} grow p-4 ${list.data?.length ? ROWS : ''}`}
         ItemSeparatorComponent={RowGap}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}

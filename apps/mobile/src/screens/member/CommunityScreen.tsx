@@ -12,12 +12,14 @@ import { QueryView } from '@components/ui/QueryView';
 import { useWording } from '@contexts/Wording';
 import { useOnline } from '@hooks/useOnline';
 import { absenceOf, useFeed } from '@hooks/usePosts';
+import { useWasSeen } from '@hooks/useWasSeen';
 import { navigate } from '@routes/navigation';
 
 export function CommunityScreen(): ReactElement {
   const { t } = useWording();
   const online = useOnline();
   const feed = useFeed();
+  const wasSeen = useWasSeen();
   const isLocked = absenceOf(feed) === 'locked';
   const posts = isLocked ? undefined : feed.data;
   const compose = {
@@ -35,7 +37,7 @@ export function CommunityScreen(): ReactElement {
       // Posts are tall and hold photos, so fewer than usual are built at once and kept mounted.
       initialNumToRender={4}
       maxToRenderPerBatch={2}
-      windowSize={7}
+      windowSize={wasSeen ? 5 : 1}
       renderItem={({ item }) => <PostCard post={item} />}
       ListEmptyComponent={
         isLocked ? (
