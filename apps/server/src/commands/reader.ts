@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { z } from 'zod';
 
-export interface ReaderOptions {
+interface ReaderOptions {
   server: string;
   door: string;
   unlockUrl?: string;

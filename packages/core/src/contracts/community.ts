@@ -5,12 +5,12 @@ import type { EndpointTable } from './endpoint';
 import {
   faceSchema,
   id,
-  idInput,
   idParams,
   instant,
   pageOf,
   pageQuery,
   problem,
+  request_id,
   text,
   textOrEmpty,
 } from './fields';
@@ -39,9 +39,6 @@ const flaggedPostSchema = postSchema.extend({
   reports: z.array(z.object({ reason: z.string(), created_at: instant })),
 });
 export type FlaggedPost = z.infer<typeof flaggedPostSchema>;
-
-/** Sending the same id again returns what the first request made, so a retry posts nothing twice. */
-const request_id = idInput.optional();
 
 export const postTextInput = z.object({ text: textOrEmpty(MAX_POST_LENGTH) });
 export const commentInput = z.object({ text: text(MAX_COMMENT_LENGTH) });

@@ -33,6 +33,9 @@ export type Face = z.infer<typeof faceSchema>;
 export const idInput = z.guid().toLowerCase();
 export const idParams = z.object({ id: idInput });
 
+/** A request sent again with the same id gets the first one's answer, and does nothing twice. */
+export const request_id = idInput.optional();
+
 /** PostgreSQL stores neither NUL nor half a surrogate pair. */
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 

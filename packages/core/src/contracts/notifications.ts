@@ -9,6 +9,7 @@ import {
   localizedNameSchema,
   pageOf,
   pageQuery,
+  request_id,
   text,
 } from './fields';
 
@@ -92,10 +93,7 @@ export const notificationEndpoints = {
   },
   'POST /staff/announcements': {
     summary: 'Announce something to everyone or to one class',
-    body: announcementInput.extend({
-      /** Sending the same id again tells nobody twice. */
-      request_id: idInput.optional(),
-    }),
+    body: announcementInput.extend({ request_id }),
     response: z.object({ recipients: z.number() }),
   },
 } satisfies EndpointTable;

@@ -12,6 +12,7 @@ import {
   localizedNameSchema,
   pageOf,
   pageQuery,
+  request_id,
   text,
 } from './fields';
 
@@ -69,8 +70,7 @@ export const deskSaleInput = z.object({
   product_id: idInput,
   method: deskMethodSchema,
   starts_on: dateInput.optional(),
-  /** Sending the same id again returns the first sale, so a lost reply sells nothing twice. */
-  request_id: idInput.optional(),
+  request_id,
 });
 
 export const passEndpoints = {

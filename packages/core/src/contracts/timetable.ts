@@ -3,7 +3,16 @@ import { z } from 'zod';
 import { MAX_REPEAT_WEEKS } from '../rules/limits';
 import { bookingSchema, classSessionSchema, levelSchema } from './classes';
 import type { EndpointTable } from './endpoint';
-import { clearable, dateTimeInput, idInput, idParams, listOf, text, wholeNumber } from './fields';
+import {
+  clearable,
+  dateTimeInput,
+  idInput,
+  idParams,
+  listOf,
+  request_id,
+  text,
+  wholeNumber,
+} from './fields';
 import { profileSchema } from './profile';
 
 const weeksInput = wholeNumber(1, MAX_REPEAT_WEEKS, 'weeks_range');
@@ -46,9 +55,6 @@ const rosterSchema = z.object({
   reach: z.object({ one: reachSchema, following: reachSchema }),
 });
 export type Roster = z.infer<typeof rosterSchema>;
-
-/** Sending the same id again returns the classes that it made, and makes no more. */
-const request_id = idInput.optional();
 
 export const timetableEndpoints = {
   'POST /staff/sessions': {

@@ -1,7 +1,13 @@
 import type { Attendee } from '../contracts/classes';
 import type { Locale } from '../contracts/fields';
+import type { Profile } from '../contracts/profile';
 
 const collators = new Map<Locale, Intl.Collator>();
+
+/** For staff. Someone who was sold a plan at the desk has no name until their first sign-in. */
+export function nameOf({ display_name, email }: Pick<Profile, 'display_name' | 'email'>): string {
+  return display_name ?? email;
+}
 
 export function compareNames(a: string, b: string, locale: Locale): number {
   const collator = collators.get(locale) ?? new Intl.Collator(locale);

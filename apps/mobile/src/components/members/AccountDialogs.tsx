@@ -1,3 +1,4 @@
+import { nameOf } from '@center/core';
 import type { Profile } from '@center/core/contracts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -6,7 +7,6 @@ import { ConfirmWrite } from '@components/staff/ConfirmWrite';
 import { Banner } from '@components/ui/Banner';
 import { useWording } from '@contexts/Wording';
 import { useChangeMember, useEraseMember, useResetAccess } from '@hooks/useMembers';
-import { nameOf } from '@utils/members';
 
 export interface AccountStepProps {
   profile: Profile;

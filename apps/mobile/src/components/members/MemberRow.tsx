@@ -1,3 +1,4 @@
+import { nameOf } from '@center/core';
 import type { Profile } from '@center/core/contracts';
 import type { ComponentProps, ReactElement } from 'react';
 
@@ -5,7 +6,6 @@ import { Avatar } from '@components/ui/Avatar';
 import { ListRow } from '@components/ui/ListRow';
 import { Pill } from '@components/ui/Pill';
 import { useWording } from '@contexts/Wording';
-import { nameOf } from '@utils/members';
 
 export type Someone = Pick<Profile, 'display_name' | 'avatar_url' | 'email' | 'role'>;
 

@@ -1,4 +1,4 @@
-import { accessStatus, MINUTE } from '@center/core';
+import { accessStatus, MINUTE, nameOf } from '@center/core';
 import type { MemberFile } from '@center/core/contracts';
 import type { ReactElement } from 'react';
 
@@ -12,7 +12,6 @@ import { useCenter } from '@hooks/useCenter';
 import { useCheckInByHand } from '@hooks/useMembers';
 import { useNow } from '@hooks/useNow';
 import { navigate } from '@routes/navigation';
-import { nameOf } from '@utils/members';
 import { showToast } from '@utils/toast';
 
 import { MemberRow } from './MemberRow';

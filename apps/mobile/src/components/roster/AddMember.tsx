@@ -1,3 +1,4 @@
+import { nameOf } from '@center/core';
 import type { Profile } from '@center/core/contracts';
 import { useState, type ReactElement } from 'react';
 
@@ -10,7 +11,6 @@ import { useWording } from '@contexts/Wording';
 import { useErrorText } from '@hooks/useErrorText';
 import { useAddToClass } from '@hooks/useTimetable';
 import { navigate } from '@routes/navigation';
-import { nameOf } from '@utils/members';
 import { showToast } from '@utils/toast';
 
 interface Props {

@@ -1,3 +1,4 @@
+import { nameOf } from '@center/core';
 import type { RosterEntry } from '@center/core/contracts';
 import { useState, type ReactElement } from 'react';
 
@@ -8,7 +9,6 @@ import { Sheet } from '@components/ui/Sheet';
 import { useWording } from '@contexts/Wording';
 import { useRemoveFromClass } from '@hooks/useTimetable';
 import { navigate } from '@routes/navigation';
-import { nameOf } from '@utils/members';
 
 interface Props {
   entry: RosterEntry;

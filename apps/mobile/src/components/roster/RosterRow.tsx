@@ -1,3 +1,4 @@
+import { nameOf } from '@center/core';
 import type { RosterEntry } from '@center/core/contracts';
 import type { ReactElement } from 'react';
 
@@ -8,7 +9,6 @@ import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import { View } from '@components/ui/View';
 import { useWording } from '@contexts/Wording';
-import { nameOf } from '@utils/members';
 
 import { AttendanceBox } from './AttendanceBox';
 

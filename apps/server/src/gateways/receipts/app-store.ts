@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { readSignedByApple } from './apple-signature';
 import { invalid, type Payment, type ReceiptChecker } from './receipts';
 
-export interface AppStoreSettings {
+interface AppStoreSettings {
   bundleId: string;
   roots: X509Certificate[];
   acceptTestPurchases: boolean;

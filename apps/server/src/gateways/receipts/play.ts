@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
 import { z } from 'zod';
+import { sha256 } from '../../utils/hashes';
 import { getPurchases, readAnswer, type PlayAccess } from './play-api';
 import { invalid, type Payment, type ReceiptChecker } from './receipts';
 
-export interface PlaySettings extends PlayAccess {
+interface PlaySettings extends PlayAccess {
   acceptTestPurchases: boolean;
 }
 
@@ -32,7 +32,7 @@ const voidedSchema = z.object({
 // The reference shows on receipts and in staff lists, so it is a digest rather than the token.
 const paymentOf = (token: string): Payment => ({
   provider: 'play_store',
-  reference: createHash('sha256').update(token).digest('hex'),
+  reference: sha256(token),
 });
 
 export function createPlay(settings: PlaySettings, onFault: (error: Error) => void): Play {

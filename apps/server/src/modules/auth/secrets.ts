@@ -1,6 +1,8 @@
-import { createHmac, hash, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 
 import { SIGN_IN_CODE_DIGITS } from '@center/core';
+
+import { isSameSecret } from '../../utils/hashes';
 
 type TokenKind = 'access' | 'refresh' | 'link';
 
@@ -12,16 +14,6 @@ export interface Secrets {
   seal: (kind: TokenKind, ...fields: (string | number)[]) => string;
   /** The token's fields, or none if it is not ours. */
   unseal: (kind: TokenKind, token: string) => string[];
-}
-
-export function sha256(text: string): string {
-  return hash('sha256', text);
-}
-
-/** Compares in constant time. */
-export function isSameSecret(given: string, expected: string): boolean {
-  const [a, b] = [Buffer.from(given), Buffer.from(expected)];
-  return a.length === b.length && timingSafeEqual(a, b);
 }
 
 export function createSecrets(appSecret: string): Secrets {

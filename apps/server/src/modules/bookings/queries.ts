@@ -1,4 +1,4 @@
-import { DAY, type DiaryEntry, toIso } from '@center/core';
+import { DAY, type DiaryEntry, PLACE_HOLDING, toIso } from '@center/core';
 import type {
   BookedClass,
   Booking,
@@ -9,7 +9,7 @@ import type {
 import { and, asc, desc, eq, getTableColumns, gte, not, type SQL, sql } from 'drizzle-orm';
 
 import { isAnyOf, toPage } from '../../db/queries';
-import { bookings, classSessions } from '../../db/schema';
+import { bookings, classSessions, profiles } from '../../db/schema';
 import type { Db } from '../../db/store';
 import { groupBy } from '../../utils/groupBy';
 
@@ -21,8 +21,18 @@ export function statusIn(...statuses: readonly BookingStatus[]): SQL {
 }
 
 export const isLive = sql`${bookings.status} <> 'cancelled'`;
+export const holdsAPlace = statusIn(...PLACE_HOLDING);
 export const ofItsClass = eq(classSessions.id, bookings.session_id);
+export const ofItsMember = eq(profiles.id, bookings.profile_id);
 export const classEndsAt = sql`(${classSessions.starts_at} + ${classSessions.duration_min} * interval '1 minute')`;
+
+/** Those with a place in the class, and those waiting for one. */
+export function liveBookings(db: Db, classId: string): Promise<BookingRow[]> {
+  return db
+    .select()
+    .from(bookings)
+    .where(and(eq(bookings.session_id, classId), isLive));
+}
 
 type Diary = (Booking & DiaryEntry)[];
 

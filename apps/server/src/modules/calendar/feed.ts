@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, SECOND, toIso, toMillis } from '@center/core';
+import { classEnd, DAY, HOUR, SECOND, toIso } from '@center/core';
 import type { Locale } from '@center/core/contracts';
 import { localName } from '@center/core/language';
 import { and, eq, gte } from 'drizzle-orm';
@@ -40,13 +40,12 @@ export async function calendarOf(ctx: Context, { id, locale }: ProfileRow): Prom
   const events = held.map(({ booking, session, discipline }) => {
     const name = localName(discipline, locale);
     const isWaiting = booking.status === 'waitlisted';
-    const start = toMillis(session.starts_at);
     return {
       id: booking.id,
       sequence: session.revision,
       stamp: new Date(now),
-      start: new Date(start),
-      end: new Date(start + session.duration_min * MINUTE),
+      start: new Date(session.starts_at),
+      end: new Date(classEnd(session)),
       status: isWaiting ? ICalEventStatus.TENTATIVE : ICalEventStatus.CONFIRMED,
       summary: isWaiting ? `${labels.waitlist}: ${name}` : name,
       location: `${center.name}, ${session.room}`,

@@ -6,7 +6,7 @@ import type { Door } from '@center/core/contracts';
 import { doors } from '../../db/schema';
 import type { Db } from '../../db/store';
 import { Refusal } from '../../refusal';
-import { isSameSecret, sha256 } from '../auth/secrets';
+import { isSameSecret, sha256 } from '../../utils/hashes';
 
 type DoorRow = typeof doors.$inferSelect;
 

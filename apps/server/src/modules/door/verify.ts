@@ -14,7 +14,7 @@ import type { Context } from '../../context';
 import { doors } from '../../db/schema';
 import { Refusal } from '../../refusal';
 import { batched } from '../../utils/batched';
-import { isSameSecret } from '../auth/secrets';
+import { isSameSecret } from '../../utils/hashes';
 import { doorWithKey } from './doors';
 import type { Entry, EntryRecorder } from './entries';
 import { admission, type Visitor, type VisitorLookup } from './visitors';

@@ -5,7 +5,7 @@ import { bookings, profiles } from '../../db/schema';
 import type { Db } from '../../db/store';
 import type { Unit } from '../../unit';
 import { isLive } from '../bookings/queries';
-import { classById } from '../timetable/series';
+import { classById } from '../schedule/queries';
 import { notify } from './notify';
 
 async function membersOfClass(db: Db, classId: string): Promise<{ id: string }[]> {

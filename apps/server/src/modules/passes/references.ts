@@ -3,7 +3,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 
 import { purchases } from '../../db/schema';
 import type { Db } from '../../db/store';
-import { sha256 } from '../auth/secrets';
+import { sha256 } from '../../utils/hashes';
 
 function scrambled(reference: string): string {
   return `deleted:${sha256(reference)}`;

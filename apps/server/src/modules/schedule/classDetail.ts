@@ -6,8 +6,8 @@ import { found } from '../../db/queries';
 import { bookings, classSessions, profiles } from '../../db/schema';
 import type { Db } from '../../db/store';
 import type { Caller } from '../auth/caller';
-import { isLive } from '../bookings/queries';
-import { facedClasses, holdsAPlace, isVisible, ofItsMember } from './queries';
+import { holdsAPlace, isLive, ofItsMember } from '../bookings/queries';
+import { facedClasses, isVisible } from './queries';
 
 const HIDDEN: Attendee = { display_name: null, avatar_url: null, is_me: false };
 

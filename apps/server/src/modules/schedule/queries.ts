@@ -1,11 +1,10 @@
-import { PLACE_HOLDING } from '@center/core';
 import type { Face, ScheduledClass } from '@center/core/contracts';
 import { and, eq, getTableColumns, isNotNull, type SQL, sql } from 'drizzle-orm';
 
-import { isAnyOf } from '../../db/queries';
+import { found, isAnyOf } from '../../db/queries';
 import { bookings, classSessions, profiles } from '../../db/schema';
 import type { Db } from '../../db/store';
-import { ofItsClass, statusIn } from '../bookings/queries';
+import { holdsAPlace, ofItsClass, ofItsMember, statusIn } from '../bookings/queries';
 
 const FACES_ON_A_CARD = 3;
 
@@ -13,8 +12,6 @@ export type ClassRow = typeof classSessions.$inferSelect;
 export type CountedClass = ClassRow & Pick<ScheduledClass, 'spots_left' | 'waitlist_count'>;
 export type FacedClass = CountedClass & Pick<ScheduledClass, 'faces'>;
 
-export const holdsAPlace = statusIn(...PLACE_HOLDING);
-export const ofItsMember = eq(profiles.id, bookings.profile_id);
 /** The one test of whether other members may see who holds a place. */
 export const isVisible = sql<boolean>`${and(eq(profiles.show_in_attendee_lists, sql`true`), isNotNull(profiles.display_name))}`;
 
@@ -33,6 +30,10 @@ const faces = sql<Face[]>`array_to_json(array(
   from ${bookings} join ${profiles} on ${ofItsMember}
   where ${and(ofItsClass, holdsAPlace, isVisible)}
   order by seq limit ${sql.raw(String(FACES_ON_A_CARD))}))`;
+
+export async function classById(db: Db, id: string): Promise<ClassRow> {
+  return found(await db.select().from(classSessions).where(eq(classSessions.id, id)));
+}
 
 export function countedClasses(db: Db, ids: string[]): Promise<CountedClass[]> {
   return db

@@ -11,7 +11,7 @@ import { Refusal } from '../../refusal';
 import type { Settings } from '../../settings';
 import { applyStoreRefunds } from './refunds';
 
-export interface Stores {
+interface Stores {
   appStore?: AppStore;
   play?: Play;
 }

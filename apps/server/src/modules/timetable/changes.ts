@@ -18,11 +18,11 @@ import { resolveDateTime } from '../../utils/resolveDateTime';
 import { attendByPastEntries } from '../bookings/attendance';
 import { dropDisallowed } from '../bookings/cancel';
 import type { PlacesUnit } from '../bookings/places';
-import { type BookingRow, isLive, statusIn } from '../bookings/queries';
+import { holdsAPlace, liveBookings, statusIn } from '../bookings/queries';
 import { cancelBookings, fillPlaces } from '../bookings/waitlist';
 import { notifyAboutClasses } from '../notifications/notify';
-import { type ClassRow, holdsAPlace } from '../schedule/queries';
-import { classById, classesInScope } from './series';
+import { classById, type ClassRow } from '../schedule/queries';
+import { classesInScope } from './series';
 
 type Changes = Omit<ParsedInput<'PATCH /staff/sessions/:id'>['body'], 'scope'>;
 
@@ -48,13 +48,6 @@ function followMove(session: ClassRow, first: ClassRow, newStart: string, zone: 
   return toIso(start);
 }
 
-function liveBookings({ tx }: PlacesUnit, classId: string): Promise<BookingRow[]> {
-  return tx
-    .select()
-    .from(bookings)
-    .where(and(eq(bookings.session_id, classId), isLive));
-}
-
 /** Attendance and the right to the place both depend on the start, so both are judged again. */
 async function reviewMovedBookings(unit: PlacesUnit, classId: string): Promise<void> {
   const inClass = eq(bookings.session_id, classId);
@@ -62,7 +55,7 @@ async function reviewMovedBookings(unit: PlacesUnit, classId: string): Promise<v
     .update(bookings)
     .set({ status: 'booked' })
     .where(and(inClass, statusIn('attended', 'no_show')));
-  const members = (await liveBookings(unit, classId)).map(({ profile_id }) => profile_id);
+  const members = (await liveBookings(unit.tx, classId)).map(({ profile_id }) => profile_id);
   await dropDisallowed(unit, members, [classId]);
   await attendByPastEntries(unit, inClass);
 }
@@ -89,7 +82,7 @@ async function followUp(unit: PlacesUnit, before: ClassRow, after: ClassRow): Pr
   const moved = after.starts_at !== before.starts_at;
   if (moved) await reviewMovedBookings(unit, after.id);
   if (ANNOUNCED.some((field) => after[field] !== before[field]) && unit.now < classEnd(after)) {
-    await notifyAboutClasses(unit, await liveBookings(unit, after.id), {
+    await notifyAboutClasses(unit, await liveBookings(unit.tx, after.id), {
       key: 'class_changed',
       previous_starts_at: moved ? before.starts_at : null,
       coach_name: after.coach_name,

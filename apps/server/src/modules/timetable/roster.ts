@@ -1,17 +1,13 @@
-import { compareNames, holdsPlace } from '@center/core';
-import type { Locale, Roster, RosterEntry } from '@center/core/contracts';
+import { compareNames, holdsPlace, nameOf } from '@center/core';
+import type { Locale, Roster } from '@center/core/contracts';
 import { and, getTableColumns } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { isAnyOf } from '../../db/queries';
 import { bookings, profiles } from '../../db/schema';
-import { isLive } from '../bookings/queries';
-import { ofItsMember } from '../schedule/queries';
-import { classById, classesInScope } from './series';
-
-function nameOf({ member }: RosterEntry): string {
-  return member.display_name ?? member.email;
-}
+import { isLive, ofItsMember } from '../bookings/queries';
+import { classById } from '../schedule/queries';
+import { classesInScope } from './series';
 
 export async function rosterOf(
   { db, clock }: Context,
@@ -43,7 +39,7 @@ export async function rosterOf(
     session,
     attendees: inClass
       .filter(({ status }) => holdsPlace(status))
-      .sort((a, b) => compareNames(nameOf(a), nameOf(b), locale)),
+      .sort((a, b) => compareNames(nameOf(a.member), nameOf(b.member), locale)),
     waitlist: inClass.filter(({ status }) => status === 'waitlisted'),
     reach: {
       one: { classes: 1, members: inClass.length },

@@ -19,13 +19,9 @@ import type { Db } from '../../db/store';
 import { Refusal } from '../../refusal';
 import { resolveDateTime } from '../../utils/resolveDateTime';
 import type { PlacesUnit } from '../bookings/places';
-import type { ClassRow } from '../schedule/queries';
+import { classById, type ClassRow } from '../schedule/queries';
 
 type Template = Omit<typeof classSessions.$inferInsert, 'starts_at'>;
-
-export async function classById(db: Db, id: string): Promise<ClassRow> {
-  return found(await db.select().from(classSessions).where(eq(classSessions.id, id)));
-}
 
 /** The class itself, and for `following` the later ones of its series that are still to be held. */
 export async function classesInScope(
