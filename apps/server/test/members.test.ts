@@ -39,6 +39,18 @@ describe('finding a member', () => {
     expect(await search(typed)).toEqual(names);
   });
 
+  test('of more matches than fit, those whose name starts with the word come first', async () => {
+    const adrianas = Array.from({ length: 35 }, (_, index) => `Adriana ${10 + index}`);
+    const names = [...adrianas, 'Ana', 'Zoe Anaya'];
+    await enrol(Object.fromEntries(names.map((name, index) => [`${index}@mail.test`, name])));
+    await center.signIn('nameless@mail.test');
+
+    expect(await search('ana')).toEqual(['Ana', 'Zoe Anaya', ...adrianas.slice(0, 28)]);
+    expect(await search('adri')).toEqual(adrianas.slice(0, 30));
+    expect(await search('')).toEqual(adrianas.slice(0, 30));
+    expect(await search('nameless')).toEqual([null]);
+  });
+
   test('the file holds the details, plans and purchases', async () => {
     const ana = await center.member('Ana', { phone: '600 11 22 33' });
     expect(await center.staff.call(`GET /staff/members/${ana.id}`)).toMatchObject({

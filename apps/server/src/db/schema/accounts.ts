@@ -43,7 +43,8 @@ export const profiles = pgTable(
   },
   (t) => [
     check('profiles_name_length', sql`char_length(${t.display_name}) between 2 and 40`),
-    index().on(t.search_name),
+    // As the desk lists them: by name, and then those who have none yet.
+    index('profiles_by_name').on(sql`nullif(${t.search_name}, '')`, t.email),
     index()
       .on(t.deletion_requested_at)
       .where(sql`${t.deletion_requested_at} is not null`),
