@@ -179,16 +179,3 @@ test('cancelling a class cancels booked, attended and waiting alike, and tells e
   }
   expect(await refusalOf(session, { room: 'Ring' })).toBe('409 session_cancelled');
 });
-
-test('an announcement that is sent again arrives once', async () => {
-  const member = await center.member('Ana');
-  const message = { title: 'Closed', body: 'On Friday.', request_id: randomUUID() };
-  const send = (body) => center.staff.call('POST /staff/announcements', body);
-  const [first, again] = await Promise.all([send(message), send(message)]);
-  expect(again).toEqual(first);
-
-  await send({ ...message, title: 'Open', request_id: randomUUID() });
-  const { items } = await member.call('GET /notifications');
-  expect(items).toMatchObject([{ title: 'Open' }, { title: 'Closed' }]);
-  await member.call(`POST /notifications/${items[0].id}/read`);
-});

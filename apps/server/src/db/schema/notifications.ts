@@ -1,6 +1,6 @@
 import { type Notice, platformSchema, targetTypeSchema } from '@center/core/contracts';
 import { sql } from 'drizzle-orm';
-import { boolean, index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { categoryEnum, owned, signIns } from './accounts';
 import { identified, instant, ordered, valuesOf } from './columns';
@@ -26,6 +26,25 @@ export const notifications = pgTable(
     index('notifications_unread')
       .on(t.profile_id)
       .where(sql`not ${t.read}`),
+  ],
+);
+
+/** The id is the request's, so that a repeated request tells nobody twice. */
+export const announcements = pgTable(
+  'announcements',
+  {
+    ...identified,
+    ...ordered,
+    title: text().notNull(),
+    body: text().notNull(),
+    recipients: integer().notNull(),
+    /** False while an announcement to everyone is not in their inboxes yet. */
+    delivered: boolean().notNull(),
+  },
+  (t) => [
+    index('announcements_undelivered')
+      .on(t.seq)
+      .where(sql`not ${t.delivered}`),
   ],
 );
 

@@ -51,7 +51,6 @@ export async function openMailQueue(store: Store): Promise<PgBoss> {
 export function createOutbox(boss: PgBoss): Outbox {
   return {
     async enqueue(tx, orders) {
-      if (orders.length === 0) return;
       const jobs = orders.map(({ kind, id }) => ({
         ...RETRIES[kind],
         name: kind,

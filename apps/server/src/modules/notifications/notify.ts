@@ -1,6 +1,6 @@
 import { toIso } from '@center/core';
 import type { Booking, InboxItem, Notice, NotificationCategory } from '@center/core/contracts';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { isAnyOf, namesOf } from '../../db/queries';
 import { classSessions, disciplines, notifications } from '../../db/schema';
@@ -24,35 +24,26 @@ interface Target {
   id: string;
 }
 
-/** The same UUID (of version 8) whenever the same request reaches the same reader. */
-function itemIdFor(requestId: string): SQL {
-  const digits = sql`md5(${requestId}::text || reader::text)`;
-  return sql`overlay(overlay(${digits} placing '8' from 13) placing '8' from 17)::uuid`;
-}
-
 /** Fills the inboxes and queues the mail in the caller's transaction. */
 export async function notify(
   unit: Unit,
   profileIds: readonly string[],
   notice: Notice,
   target?: Target,
-  requestId?: string,
 ): Promise<void> {
   if (profileIds.length === 0) return;
   const { category, mailed } = DELIVERY[notice.key];
   const { rows } = await unit.tx.execute<{ id: string }>(sql`
-    insert into ${notifications} (id, profile_id, category, notice, target_type, target_id, created_at)
-    select ${requestId ? itemIdFor(requestId) : sql`gen_random_uuid()`},
-      reader, ${category}, ${JSON.stringify(notice)}::text::jsonb,
+    insert into ${notifications} (profile_id, category, notice, target_type, target_id, created_at)
+    select reader, ${category}, ${JSON.stringify(notice)}::text::jsonb,
       ${target?.type ?? null}, ${target?.id ?? null}, ${toIso(unit.now)}
-    from unnest(${sql.param(profileIds)}::uuid[]) as reader order by reader
-    on conflict do nothing
-    returning id`);
-  if (mailed && rows.length > 0)
+    from unnest(${sql.param(profileIds)}::uuid[]) as reader returning id`);
+  if (mailed) {
     await unit.outbox.enqueue(
       unit.tx,
       rows.map(({ id }) => ({ kind: 'notification', id })),
     );
+  }
   for (const profileId of profileIds) unit.signal(profileId, 'notifications');
 }
 
