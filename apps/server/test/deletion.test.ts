@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
 import { wrongTries } from '../src/db/schema';
+import { applyStoreRefunds } from '../src/modules/stores/refunds';
 import { useCenter } from './support/center';
 import { newPhoto, statusOf } from './support/photos';
 
@@ -83,6 +84,24 @@ test('after a deletion no table names the person, and the takings are unchanged'
   const returned = await center.signIn(member.email);
   expect(returned.id).not.toBe(member.id);
   expect(await returned.refusal('POST /purchases/confirm', order)).toBe('409 receipt_used');
+});
+
+test('a store’s refund, before the deletion or after it, keeps no reference to the buyer', async () => {
+  const member = await center.member('Ana', { plan: null });
+  const [before, after] = ['local:paid:refunded-before', 'local:paid:refunded-after'];
+  const refund = (reference) => applyStoreRefunds(center.ctx, [{ provider: 'local', reference }]);
+  for (const receipt of [before, after]) {
+    await member.call('POST /purchases/confirm', { product_id: center.products[30].id, receipt });
+  }
+
+  await refund(before);
+  await remove(member);
+  await refund(after);
+
+  expect(await tablesHolding(before, after)).toEqual([]);
+  expect(await rowsOf(sql`select distinct status from purchases`)).toEqual([
+    { status: 'refunded' },
+  ]);
 });
 
 test('their places go to those waiting, and their face leaves past classes', async () => {

@@ -66,7 +66,7 @@ export const purchases = pgTable(
   (t) => [unique().on(t.provider_ref, t.method), index().on(t.profile_id, t.seq)],
 );
 
-/** Refunds that a store has reported. One can arrive before the receipt that it cancels. */
+/** Refunds that a store has reported, by the reference's hash. One can come before its receipt. */
 export const storeRefunds = pgTable(
   'store_refunds',
   { method: paymentMethodEnum().notNull(), provider_ref: text().notNull() },

@@ -8,18 +8,18 @@ import {
   toIso,
 } from '@center/core';
 import type { Locale, ParsedInput, Purchase, Sale } from '@center/core/contracts';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { found } from '../../db/queries';
-import { products, purchases, storeRefunds } from '../../db/schema';
+import { products, purchases } from '../../db/schema';
 import type { Db } from '../../db/store';
 import { Refusal } from '../../refusal';
 import { type PlacesUnit, transactPlaces } from '../bookings/places';
 import { profileForEmail } from '../profile/service';
 import { type Grant, grantEntitlement } from './entitlements';
 import { saleOf } from './queries';
-import { purchaseOfPayment } from './references';
+import { purchaseOfPayment, wasRefunded } from './references';
 
 type Payment = Pick<Purchase, 'method' | 'provider_ref' | 'status'>;
 
@@ -67,12 +67,6 @@ function dayOfPass({ now, zone }: PlacesUnit, asked: LocalDate | undefined): Loc
   if (!asked || asked < today) return today;
   if (daysBetween(today, asked) > DAY_PASS_MAX_DAYS_AHEAD) throw new Refusal('too_far_ahead');
   return asked;
-}
-
-/** An App Store receipt stays well signed after its refund, so a buyer could hold it back. */
-async function wasRefunded(db: Db, { method, provider_ref }: Payment): Promise<boolean> {
-  const same = and(eq(storeRefunds.provider_ref, provider_ref), eq(storeRefunds.method, method));
-  return (await db.$count(storeRefunds, same)) > 0;
 }
 
 export async function confirmReceipt(
