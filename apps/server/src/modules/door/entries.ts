@@ -1,10 +1,10 @@
-import { toIso } from '@center/core';
+import { ENTRY_AFTER_START_MS, toIso } from '@center/core';
 import type { AccessEvent, Page, PageQuery } from '@center/core/contracts';
-import { and, desc, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { beforeCursor, isAnyOf, toPage } from '../../db/queries';
-import { accessEvents, entitlements, profiles } from '../../db/schema';
+import { accessEvents, bookings, entitlements, profiles } from '../../db/schema';
 import type { Db } from '../../db/store';
 import { attendByEntries } from '../bookings/attendance';
 
@@ -36,13 +36,20 @@ export function createEntryRecorder({ doorDb: db, live }: Context): EntryRecorde
     .as(
       db.update(entitlements).set({ used_at: now }).where(inArray(entitlements.id, unusedPasses)),
     );
-  const attended = db.$with('attended').as(attendByEntries(db, sql`recorded`, now));
+  // Says again what the entries imply, in terms that an index can use.
+  const mayBeAttended = and(
+    isAnyOf(bookings.profile_id, sql.placeholder('members')),
+    gte(bookings.class_starts_at, sql`${sql.placeholder('earliest')}`),
+  );
+  const attended = db.$with('attended').as(attendByEntries(db, sql`recorded`, now, mayBeAttended));
   const statement = db.with(entry, passes, attended).select().from(entry).prepare('record_entries');
 
   return async (entries, at) => {
     const recorded = await statement.execute({
       now: toIso(at),
       entries: JSON.stringify(entries),
+      members: entries.map(({ profile_id }) => profile_id),
+      earliest: toIso(at - ENTRY_AFTER_START_MS),
       passes: entries.flatMap(({ pass_id }) => pass_id ?? []),
     });
     for (const { profile_id, result } of entries) {
