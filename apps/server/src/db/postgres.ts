@@ -5,7 +5,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
 import { rootCause } from './failures';
-import { type ChannelListener, LOCKS, migrationsFolder, type Store } from './store';
+import { type ChannelListener, type Db, LOCKS, migrationsFolder, type Store } from './store';
 
 const CONNECT_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 14_000;
@@ -78,6 +78,7 @@ export async function openPostgres(url: string): Promise<Store> {
   await migrateAlone(url);
   const pool = openPool(url, 10);
   const doorPool = openPool(url, 2);
+  const dbOfClient = new WeakMap<pg.PoolClient, Db>();
   const closing = new AbortController();
   return {
     db: drizzle(pool),
@@ -85,8 +86,10 @@ export async function openPostgres(url: string): Promise<Store> {
     // Drizzle's own checkout never returns the connection when BEGIN fails.
     async transaction(work) {
       const client = await pool.connect();
+      const db = dbOfClient.get(client) ?? drizzle(client);
+      dbOfClient.set(client, db);
       try {
-        return await drizzle(client).transaction(work);
+        return await db.transaction(work);
       } finally {
         // A connection still inside its transaction, as after a timeout, must not be reused.
         client.release(client.getTransactionStatus() !== 'I');

@@ -2,6 +2,17 @@ import type { LocalizedName, Page, PageQuery } from '@center/core/contracts';
 import { type Column, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { Refusal } from '../refusal';
+import type { Db } from './store';
+
+/** Writing a query can take Drizzle as long as PostgreSQL takes to run it, so it is written once. */
+export function perConnection<Query>(prepare: (db: Db) => Query): (db: Db) => Query {
+  const prepared = new WeakMap<object, Query>();
+  return (db) => {
+    const query = prepared.get(db._.session) ?? prepare(db);
+    prepared.set(db._.session, query);
+    return query;
+  };
+}
 
 /** Unlike `inArray`, one parameter whatever the length, so the statement can be prepared. */
 export function isAnyOf(column: Column, values: readonly string[] | SQLWrapper): SQL {

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { isAnyOf } from '../../db/queries';
+import { isAnyOf, perConnection } from '../../db/queries';
 import { classSessions } from '../../db/schema';
 import { LOCKS } from '../../db/store';
 import { transact, type Unit } from '../../unit';
@@ -10,6 +10,14 @@ export interface PlacesUnit extends Unit {
   /** Says that the schedule shows these classes differently now. */
   touch: (classIds: readonly string[]) => void;
 }
+
+const touchQuery = perConnection((db) =>
+  db
+    .update(classSessions)
+    .set({ revision: sql`default` })
+    .where(isAnyOf(classSessions.id, sql.placeholder('ids')))
+    .prepare('touch_classes'),
+);
 
 /**
  * A transaction that may change who has a place: bookings, classes or entitlements. They all take
@@ -30,12 +38,7 @@ export function transactPlaces<T>(
         touch: (classIds) => classIds.forEach((id) => touched.add(id)),
       });
       if (touched.size > 0) {
-        await unit.tx
-          .update(classSessions)
-          .set({ revision: sql`default` })
-          .where(isAnyOf(classSessions.id, [...touched]))
-          .prepare('touch_classes')
-          .execute();
+        await touchQuery(unit.tx).execute({ ids: [...touched] });
         unit.signal('everyone', 'schedule');
         unit.signal('staff', 'staff');
       }

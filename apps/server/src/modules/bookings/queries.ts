@@ -8,7 +8,7 @@ import type {
 } from '@center/core/contracts';
 import { and, asc, desc, eq, getTableColumns, gte, not, type SQL, sql } from 'drizzle-orm';
 
-import { isAnyOf, toPage } from '../../db/queries';
+import { isAnyOf, perConnection, toPage } from '../../db/queries';
 import { bookings, classSessions, profiles } from '../../db/schema';
 import type { Db } from '../../db/store';
 import { groupBy } from '../../utils/groupBy';
@@ -36,26 +36,29 @@ export function liveBookings(db: Db, classId: string): Promise<BookingRow[]> {
 
 type Diary = (Booking & DiaryEntry)[];
 
+const diariesQuery = perConnection((db) => {
+  const { id, starts_at, duration_min } = classSessions;
+  return db
+    .select({ ...getTableColumns(bookings), session: { id, starts_at, duration_min } })
+    .from(bookings)
+    .innerJoin(classSessions, ofItsClass)
+    .where(
+      and(
+        isAnyOf(bookings.profile_id, sql.placeholder('profileIds')),
+        gte(bookings.class_starts_at, sql.placeholder('from')),
+        isLive,
+      ),
+    )
+    .prepare('diaries');
+});
+
 /** Each member's live bookings from a day before `from` on: all that the booking rules ask about. */
 export async function diariesOf(
   db: Db,
   profileIds: string[],
   from: number,
 ): Promise<Map<string, Diary>> {
-  const { id, starts_at, duration_min } = classSessions;
-  const rows = await db
-    .select({ ...getTableColumns(bookings), session: { id, starts_at, duration_min } })
-    .from(bookings)
-    .innerJoin(classSessions, ofItsClass)
-    .where(
-      and(
-        isAnyOf(bookings.profile_id, profileIds),
-        gte(bookings.class_starts_at, toIso(from - DAY)),
-        isLive,
-      ),
-    )
-    .prepare('diaries')
-    .execute();
+  const rows = await diariesQuery(db).execute({ profileIds, from: toIso(from - DAY) });
   return groupBy(rows, (row) => row.profile_id);
 }
 

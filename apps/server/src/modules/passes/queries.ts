@@ -1,8 +1,8 @@
 import { type Coverage, inStartOrder, toIso, toMillis } from '@center/core';
 import type { Entitlement, Page, PageQuery, Purchase, Sale } from '@center/core/contracts';
-import { and, desc, eq, getTableColumns, gte, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, isNull, type SQL, sql } from 'drizzle-orm';
 
-import { beforeCursor, found, isAnyOf, namesOf, toPage } from '../../db/queries';
+import { beforeCursor, found, isAnyOf, namesOf, perConnection, toPage } from '../../db/queries';
 import { entitlements, products, purchases } from '../../db/schema';
 import type { Db } from '../../db/store';
 import { groupBy } from '../../utils/groupBy';
@@ -12,19 +12,28 @@ export type HeldCoverage = Coverage & { id: string };
 export const isNotRevoked = isNull(entitlements.revoked_at);
 const ofItsProduct = eq(products.id, purchases.product_id);
 
+const coverageQuery = perConnection((db) => {
+  const { id, profile_id, kind, valid_from, valid_to } = entitlements;
+  return db
+    .select({ id, profile_id, kind, valid_from, valid_to })
+    .from(entitlements)
+    .where(
+      and(
+        isAnyOf(profile_id, sql.placeholder('profileIds')),
+        gte(valid_to, sql.placeholder('from')),
+        isNotRevoked,
+      ),
+    )
+    .prepare('coverage');
+});
+
 /** Each member's entitlements that last until `from` or longer. */
 export async function coverageOf(
   db: Db,
   profileIds: string[],
   from: number,
 ): Promise<Map<string, HeldCoverage[]>> {
-  const { id, profile_id, kind, valid_from, valid_to } = entitlements;
-  const rows = await db
-    .select({ id, profile_id, kind, valid_from, valid_to })
-    .from(entitlements)
-    .where(and(isAnyOf(profile_id, profileIds), gte(valid_to, toIso(from)), isNotRevoked))
-    .prepare('coverage')
-    .execute();
+  const rows = await coverageQuery(db).execute({ profileIds, from: toIso(from) });
   return groupBy(rows, (row) => row.profile_id);
 }
 

@@ -1,7 +1,7 @@
 import type { Face, ScheduledClass } from '@center/core/contracts';
 import { and, eq, getTableColumns, isNotNull, type SQL, sql } from 'drizzle-orm';
 
-import { found, isAnyOf } from '../../db/queries';
+import { found, isAnyOf, perConnection } from '../../db/queries';
 import { bookings, classSessions, profiles } from '../../db/schema';
 import type { Db } from '../../db/store';
 import { holdsAPlace, ofItsClass, ofItsMember, statusIn } from '../bookings/queries';
@@ -35,13 +35,16 @@ export async function classById(db: Db, id: string): Promise<ClassRow> {
   return found(await db.select().from(classSessions).where(eq(classSessions.id, id)));
 }
 
-export function countedClasses(db: Db, ids: string[]): Promise<CountedClass[]> {
-  return db
+const countedClassesQuery = perConnection((db) =>
+  db
     .select(countedColumns)
     .from(classSessions)
-    .where(isAnyOf(classSessions.id, ids))
-    .prepare('counted_classes')
-    .execute();
+    .where(isAnyOf(classSessions.id, sql.placeholder('ids')))
+    .prepare('counted_classes'),
+);
+
+export function countedClasses(db: Db, ids: string[]): Promise<CountedClass[]> {
+  return countedClassesQuery(db).execute({ ids });
 }
 
 export function facedClasses(db: Db, which: SQL | undefined): Promise<FacedClass[]> {
