@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE } from '@center/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { devices } from '../src/db/schema';
 import { checkStoreReceipts } from '../src/gateways/receipts/receipts';
 import { createServer } from '../src/server';
 import { readCenter } from '../src/settings';
@@ -150,9 +151,23 @@ describe('tokens', () => {
 
   test('signing out ends one sign-in and keeps the door secret', async () => {
     const phone = await signIn();
-    await anonymous.call('POST /auth/sign-out', { refresh_token: phone.refresh_token });
+    const device = { push_token: 'her-phone', platform: 'ios' };
+    await clientFor(server.app, phone.access_token).call('POST /devices', device);
+    await anonymous.call('POST /auth/sign-out', { sign_out_token: phone.sign_out_token });
+    expect(await server.ctx.db.select().from(devices)).toEqual([]);
     expect([await me(phone), (await refresh(phone)).status]).toEqual([401, 401]);
     expect((await signIn(phone.profile.email)).qr_secret).toBe(phone.qr_secret);
+  });
+
+  test('the sign-out token opens nothing', async () => {
+    const phone = await signIn();
+    const token = phone.sign_out_token;
+    expect([
+      await me({ access_token: token }),
+      (await refresh({ refresh_token: token })).status,
+      (await verify({ token })).status,
+      await me(phone),
+    ]).toEqual([401, 401, 401, 200]);
   });
 
   test('signing out everywhere ends every token and pending code, and changes the secret', async () => {

@@ -2,15 +2,13 @@ import type { EndpointInput, Locale } from '@center/core/contracts';
 
 import { callApi } from './api';
 import { beginSession, endSession, latestTokens } from './session.service';
+import { revokeTokens } from './tokens.service';
 
 export type SignInProof = EndpointInput<'POST /auth/verify'>['body'];
 
-/** Leaving must work without a network, so nothing waits for the server to hear of it. */
 async function releaseDevice(): Promise<void> {
   const tokens = await latestTokens();
-  if (!tokens) return;
-  const body = { refresh_token: tokens.refresh_token };
-  callApi('POST /auth/sign-out', { body }).catch(() => undefined);
+  if (tokens) await revokeTokens(tokens);
 }
 
 export const authService = {

@@ -31,8 +31,7 @@ export async function latestTokens(): Promise<Tokens | null> {
   return (await storedTokens().catch(() => null)) ?? useSessionStore.getState().tokens;
 }
 
-export async function saveTokens({ access_token, refresh_token }: Tokens): Promise<void> {
-  const tokens = { access_token, refresh_token };
+export async function saveTokens(tokens: Tokens): Promise<void> {
   useSessionStore.setState({ tokens });
   await keepSecret(TOKENS_KEY, JSON.stringify(tokens));
 }

@@ -11,9 +11,12 @@ const codeInput = z
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, problem('six_digits'));
 
-const refreshInput = z.object({ refresh_token: text(200) });
-
-const tokensSchema = z.object({ access_token: z.string(), refresh_token: z.string() });
+const tokensSchema = z.object({
+  access_token: z.string(),
+  refresh_token: z.string(),
+  /** Ends this sign-in and does nothing else, so a phone can keep it after signing out offline. */
+  sign_out_token: z.string(),
+});
 export type Tokens = z.infer<typeof tokensSchema>;
 
 const signInSchema = tokensSchema.extend({ profile: profileSchema, qr_secret: z.string() });
@@ -37,13 +40,13 @@ export const authEndpoints = {
   'POST /auth/refresh': {
     summary: 'Trade a refresh token for new tokens',
     public: true,
-    body: refreshInput,
+    body: z.object({ refresh_token: text(200) }),
     response: tokensSchema,
   },
   'POST /auth/sign-out': {
     summary: 'End this sign-in and its device registration',
     public: true,
-    body: refreshInput,
+    body: z.object({ sign_out_token: text(200) }),
   },
   'POST /me/sign-out-everywhere': { summary: 'End all my sign-ins and change my door secret' },
 } satisfies EndpointTable;

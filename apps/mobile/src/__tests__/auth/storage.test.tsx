@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 
 import { authService } from '@services/auth.service';
 import { beginSession } from '@services/session.service';
+import { useConnectionStore } from '@stores/connection.store';
 import { SIGNED_OUT, useSessionStore } from '@stores/session.store';
 
 import { api } from '../support/fakeApi';
@@ -15,6 +16,7 @@ const SIGN_IN = {
   qr_secret: QR_SECRET,
   access_token: 'access-1',
   refresh_token: 'refresh-1',
+  sign_out_token: 'sign-out-1',
 };
 
 const secrets = () =>
@@ -77,5 +79,25 @@ test('signing out clears the phone and ends its registration, without waiting', 
   expect(screen.getByTestId('email-input')).toBeOnTheScreen();
   expect(await secrets()).toEqual([null, null]);
   expect(await plainStorage()).not.toContain(MEMBER.email);
-  expect(api.requests('POST /auth/sign-out')[0].body).toEqual({ refresh_token: 'refresh-1' });
+  expect(api.requests('POST /auth/sign-out')[0].body).toEqual({ sign_out_token: 'sign-out-1' });
+});
+
+test('a sign-out made offline keeps only its own token, and is sent once there is a connection', async () => {
+  await relaunch();
+  await screen.findByTestId('door-code');
+  api.drop('POST /auth/sign-out');
+
+  await act(authService.leave);
+  await waitFor(() => expect(api.requests('POST /auth/sign-out')).not.toEqual([]));
+  expect(await secrets()).toEqual([null, null]);
+  expect(await plainStorage()).toContain('sign-out-1');
+  expect(await plainStorage()).not.toMatch(new RegExp(`access-1|refresh-1|${QR_SECRET}`));
+
+  const heard = jest.fn();
+  api.answer('POST /auth/sign-out', ({ body }) => heard(body));
+  await waitFor(async () => {
+    act(() => useConnectionStore.setState({ connected: true, reachable: true }));
+    expect(await plainStorage()).not.toContain('sign-out-1');
+  });
+  expect(heard).toHaveBeenCalledWith({ sign_out_token: 'sign-out-1' });
 });

@@ -4,7 +4,7 @@ import { SIGN_IN_CODE_DIGITS } from '@center/core';
 
 import { isSameSecret } from '../../utils/hashes';
 
-type TokenKind = 'access' | 'refresh' | 'link';
+type TokenKind = 'access' | 'refresh' | 'sign-out' | 'link';
 
 /** Everything secret is derived from `APP_SECRET`, so a copy of the database opens nothing. */
 export interface Secrets {

@@ -17,6 +17,7 @@ function issueTokens({ secrets, clock }: Context, signInId: string, generation: 
   return {
     access_token: secrets.seal('access', signInId, clock.now() + ACCESS_TOKEN_LIFETIME_MS),
     refresh_token: secrets.seal('refresh', signInId, generation),
+    sign_out_token: secrets.seal('sign-out', signInId),
   };
 }
 
@@ -54,9 +55,14 @@ export async function verifySignIn(
   return outcome;
 }
 
-export async function endSignIn(ctx: Context, refreshToken: string): Promise<void> {
-  const [id] = ctx.secrets.unseal('refresh', refreshToken);
-  if (id) await ctx.db.delete(signIns).where(eq(signIns.id, id));
+/** Its device registration goes with it. */
+async function endSignIn({ db }: Context, id: string): Promise<void> {
+  await db.delete(signIns).where(eq(signIns.id, id));
+}
+
+export async function signOut(ctx: Context, token: string): Promise<void> {
+  const [id] = ctx.secrets.unseal('sign-out', token);
+  if (id) await endSignIn(ctx, id);
 }
 
 /** A token works until its successor is first used. After that it can only be a stolen copy. */
@@ -70,7 +76,7 @@ export async function refreshSignIn(ctx: Context, refreshToken: string): Promise
     .where(and(eq(signIns.id, id), lte(signIns.generation, generation)))
     .returning();
   if (current) return issueTokens(ctx, id, generation + 1);
-  await endSignIn(ctx, refreshToken);
+  await endSignIn(ctx, id);
   throw new Refusal('unauthorized');
 }
 
