@@ -1,15 +1,17 @@
 // The demo server and the app's bundler, each reloading as its files change.
 import concurrently from 'concurrently';
-import { say } from './npm.js';
 
-say('Open the app at http://localhost:8081. In development, port 3000 serves only the API.');
+const BUNDLER_PORT = 8081;
 
 const { result } = concurrently(
   [
-    { name: 'server', command: 'tsx watch --clear-screen=false apps/server/src/cli.ts demo' },
+    {
+      name: 'server',
+      command: `tsx watch --clear-screen=false apps/server/src/cli.ts demo --bundler-url http://localhost:${BUNDLER_PORT}`,
+    },
     {
       name: 'app',
-      command: 'npm exec --workspace apps/mobile -- expo start --web',
+      command: `npm exec --workspace apps/mobile -- expo start --web --port ${BUNDLER_PORT}`,
       env: { EXPO_PUBLIC_API_URL: 'http://127.0.0.1:3000', EXPO_OFFLINE: '1' },
     },
   ],

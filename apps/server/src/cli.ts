@@ -21,6 +21,7 @@ program
   .option('--data-dir <dir>', 'where the embedded database lives', '.data')
   .option('--database-url <url>', 'use this PostgreSQL database instead')
   .option('--empty', 'start without members, classes or posts', false)
+  .option('--bundler-url <url>', 'in development, send /app/ to the bundler at this address')
   .action(async (options) => (await import('./commands/demo')).runDemo(options));
 
 program
