@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { shown, signIn } from './support/page';
-import { returnToForeground } from './support/phone';
+import { coldStart, returnToForeground, storeApp } from './support/phone';
 
 test('Acceptance check 1: First sign-in', async ({ page }) => {
   await page.goto('/');
@@ -127,4 +127,21 @@ test('signing out everywhere ends the session on another phone', async ({ center
 
   await expect(page.getByTestId('email-input')).toBeVisible();
   await expect(page.getByTestId('door-code')).toBeHidden();
+});
+
+test('a sign-out made offline reaches the server at a later start', async ({ center, open }) => {
+  const phone = await open(await center.member('Núria'), 'preferences');
+  await storeApp(phone);
+  const { access_token } = JSON.parse(await phone.evaluate('localStorage.tokens'));
+  const headers = { authorization: `Bearer ${access_token}` };
+  const status = async () => (await fetch(`${center.url}/me`, { headers })).status;
+
+  await phone.context().setOffline(true);
+  await phone.getByTestId('sign-out').click();
+  await phone.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(phone.getByTestId('email-input')).toBeVisible();
+  expect(await status()).toBe(200);
+
+  await coldStart(phone, 'welcome', () => phone.context().setOffline(false));
+  await expect.poll(status).toBe(401);
 });

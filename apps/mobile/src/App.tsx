@@ -16,9 +16,11 @@ import { useCenterSync } from '@hooks/useCenter';
 import { dropRemindersOnLeaving } from '@hooks/useReminders';
 import { useStartup } from '@hooks/useStartup';
 import { RootNavigator } from '@routes/RootNavigator';
+import { sendSignOutsWhenOnline } from '@services/signOuts.service';
 
 watchDevice();
 dropRemindersOnLeaving();
+sendSignOutsWhenOnline();
 
 function Restored(): ReactElement {
   useCenterSync();

@@ -2,7 +2,7 @@ import type { EndpointInput, Locale } from '@center/core/contracts';
 
 import { callApi } from './api';
 import { beginSession, endSession, latestTokens } from './session.service';
-import { revokeTokens } from './tokens.service';
+import { revokeTokens } from './signOuts.service';
 
 export type SignInProof = EndpointInput<'POST /auth/verify'>['body'];
 
