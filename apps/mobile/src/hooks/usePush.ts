@@ -23,13 +23,15 @@ export function usePushPermission(): UseQueryResult<boolean> {
 
 /** Shows what reaches the inbox while the app runs, but not what was waiting at launch. */
 function useNewsAlerts(): void {
-  const { data, isFetchedAfterMount, isSuccess } = useInbox();
+  const { data, isFetchedAfterMount, isStale, isSuccess } = useInbox();
+  // What storage restored is stale. A screen may have fetched the inbox before this was mounted.
+  const isFromServer = isFetchedAfterMount || !isStale;
   const muted = useMe().muted_categories;
   const textOf = useNoticeText();
   const known = useRef<Set<string>>(null);
 
   useEffect(() => {
-    if (!isFetchedAfterMount || !isSuccess) return;
+    if (!isFromServer || !isSuccess) return;
     for (const { id, read, category, notice, target_type, target_id } of data.items) {
       // Newest first, so whatever follows a known item is an older page.
       if (!known.current || known.current.has(id)) break;
@@ -40,7 +42,7 @@ function useNewsAlerts(): void {
         .catch(() => undefined);
     }
     known.current = new Set(data.items.map(({ id }) => id));
-  }, [data, isFetchedAfterMount, isSuccess, muted, textOf]);
+  }, [data, isFromServer, isSuccess, muted, textOf]);
 }
 
 export function usePush(): void {

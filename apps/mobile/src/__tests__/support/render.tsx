@@ -13,7 +13,7 @@ import { useClockStore } from '@stores/clock.store';
 import { useConnectionStore } from '@stores/connection.store';
 import { rememberLanguage } from '@stores/language.store';
 import { useReceiptsStore } from '@stores/receipts.store';
-import type { Account } from '@stores/session.store';
+import { useSessionStore, type Account } from '@stores/session.store';
 
 import { App } from '../../App';
 import { api } from './fakeApi';
@@ -66,8 +66,14 @@ export async function renderApp(link: string, options: Options = {}) {
     await saveAccount({ entitlements, accessFetchedAt: NOW, ...rest });
   }
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`https://center.test/app/${link}`);
+  jest.mocked(listenLive).mockClear();
   const app = render(<App />);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await waitFor(() => {
+    expect(navigationRef.isReady()).toBe(true);
+    // For a member who is let in, the background work starts after the first paint.
+    const { profile, locked } = useSessionStore.getState();
+    if (profile?.display_name && !locked) expect(listenLive).toHaveBeenCalled();
+  });
   return app;
 }
 
