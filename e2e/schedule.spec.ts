@@ -96,6 +96,11 @@ test('the week folds empty hours, and stacks simultaneous classes only on a narr
   const [a, b] = [(await judo.boundingBox())!, (await karate.boundingBox())!];
   expect(a.y).toBe(b.y);
   expect(Math.abs(a.x - b.x)).toBeCloseTo(a.width, 0);
+
+  const toggle = await choice(page, 'Day').boundingBox();
+  await choice(page, 'Day').click();
+  await expect(page.getByTestId('week-strip')).toBeVisible();
+  expect(await choice(page, 'Day').boundingBox()).toEqual(toggle);
 });
 
 test('places, faces and cancellations arrive live', async ({ center, open }) => {
@@ -162,4 +167,17 @@ test('days later and offline, the stored schedule and bookings show without face
 
   await page.context().setOffline(false);
   await expect(button(page, /^Cancel: /)).toBeEnabled();
+});
+
+test('a class is asked for as the finger lands on it', async ({ center, open }) => {
+  const session = await center.addClass(TONIGHT);
+  const page = await open(await center.member('Anna'), 'schedule');
+  await page.getByTestId(`class-${session.id}`).hover();
+
+  const asked = page.waitForRequest(`**/sessions/${session.id}`);
+  await page.mouse.down();
+  await asked;
+  await expect(page).toHaveURL(/\/schedule$/);
+  await page.mouse.up();
+  await expect(page).toHaveURL(new RegExp(`/classes/${session.id}$`));
 });

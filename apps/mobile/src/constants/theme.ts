@@ -67,5 +67,5 @@ export const shadows = {
 /** Classes that centre content on a wide window. */
 export const columns = {
   regular: 'mx-auto w-full max-w-2xl',
-  wide: 'mx-auto w-full max-w-6xl',
+  wide: 'mx-auto w-full max-w-5xl',
 } as const;

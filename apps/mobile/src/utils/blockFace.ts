@@ -11,7 +11,7 @@ import type { GridBlock } from './weekLayout';
 
 export const BLOCK_LINE_HEIGHT = 14;
 const BLOCK_PADDING = 8;
-const WHOLE_NAME_WIDTH = 70;
+const WHOLE_NAME_WIDTH = 68;
 
 interface Line {
   text: string;

@@ -17,7 +17,7 @@ import { GridBlockView } from './GridBlockView';
 import { AXIS_WIDTH, GridHours } from './GridHours';
 
 /** The wide column's limit, and what gutters, padding and the axis take from it. */
-const MAX_WIDTH = 1152;
+const MAX_WIDTH = 1024;
 const CHROME_WIDTH = 40 + AXIS_WIDTH;
 const LANE_WIDTH = 44;
 /** The header above the grid and the tab bar below it. */

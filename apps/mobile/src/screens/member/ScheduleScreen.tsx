@@ -35,7 +35,9 @@ export function ScheduleScreen(): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   useNeighbouringWeeks(monday);
   useScrollToTop(scrollRef);
-  useLayoutEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [chosenDay, view]);
+  useLayoutEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [chosenDay, view]);
 
   const move = useCallback(
     (days: number) => setChosenDay((chosen) => addDays(chosen ?? today, days)),
@@ -59,7 +61,7 @@ export function ScheduleScreen(): ReactElement {
   ] as const;
 
   return (
-    <Screen wide={view === 'week'} sticky={[1]} scrollRef={scrollRef} onRefresh={week.refetch}>
+    <Screen wide sticky={[1]} scrollRef={scrollRef} onRefresh={week.refetch}>
       <View className="gap-3">
         <ListHeader
           icon="calendar"
@@ -71,7 +73,11 @@ export function ScheduleScreen(): ReactElement {
           <WeekNavigator monday={monday} onMove={move} onToday={showToday} />
           {view === 'day' && (
             <DatePager testID="week-strip" date={monday} step={7} onTurn={move} className="-my-1">
-              {(date) => <WeekDays monday={date} selected={day} onSelect={showDay} />}
+              {(date) => (
+                <View className="-mx-3 min-[380px]:mx-0">
+                  <WeekDays monday={date} selected={day} onSelect={showDay} />
+                </View>
+              )}
             </DatePager>
           )}
           <ZoneNotice />
