@@ -74,4 +74,18 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['apps/mobile/src/{screens,components}/**'],
+    ignores: ['**/components/ui/**', '**/{BlockButton,DatePager}.tsx'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['View', 'Text', 'Pressable'],
+          message: 'View, Text and Touchable of components/ui are much cheaper on the web.',
+        },
+      ],
+    },
+  },
 );

@@ -9,6 +9,8 @@ import {
   HOUR,
   localDate,
   localTime,
+  MINUTE,
+  minuteOfDay,
   startOfDay,
   toIso,
   weekDates,
@@ -51,5 +53,21 @@ test('remembered offsets agree with Luxon in any zone', () => {
       );
     }),
     SEEDED,
+  );
+});
+
+test.each([
+  [ZONE, '2027-03-27'],
+  [ZONE, '2026-10-24'],
+  ['Australia/Lord_Howe', '2027-04-02'],
+])('in %s, every minute of the clock change after %s agrees with Luxon', (zone, day) => {
+  const instants = Array.from(
+    { length: 48 * 60 },
+    (_, minute) => Date.parse(day) + minute * MINUTE,
+  );
+  const clocks = instants.map((instant) => DateTime.fromMillis(instant, { zone }));
+  expect(new Set(clocks.map(({ offset }) => offset)).size).toBe(2);
+  expect(instants.map((instant) => minuteOfDay(instant, zone))).toEqual(
+    clocks.map(({ hour, minute }) => hour * 60 + minute),
   );
 });

@@ -81,3 +81,14 @@ test('a link to a post that is gone says so', async () => {
   await renderApp('posts/post-1');
   expect(await screen.findByText('This post is no longer here')).toBeOnTheScreen();
 });
+
+test('out of sight the feed loads once, and catches up when it is opened', async () => {
+  await renderApp('home');
+  await screen.findByText(POST.text, { includeHiddenElements: true });
+  serve({ ...POST, text: 'Newer' });
+  await hearLive('posts');
+  expect(api.requests('GET /posts')).toHaveLength(1);
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Community' }));
+  expect(await screen.findByText('Newer')).toBeOnTheScreen();
+});
