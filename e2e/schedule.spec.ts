@@ -38,7 +38,7 @@ test('swiping turns days, crosses weeks, and on the strip turns whole weeks', as
   await expect(shown(page, /^Times are the center’s/)).toBeHidden();
   await page.getByTestId('day-2027-03-14').click();
 
-  await swipe(page.getByTestId('classes'), { right: -150 });
+  await swipe(page.getByTestId('day-classes'), { right: -150 });
   await expect(page.getByTestId('day-2027-03-15')).toBeChecked();
   await expect(button(page, /^18:00/)).toBeInViewport({ ratio: 1 });
   await swipe(page.getByTestId('week-strip'), { right: -150 });

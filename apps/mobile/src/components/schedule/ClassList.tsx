@@ -1,13 +1,12 @@
 import type { ScheduledClass } from '@center/core/contracts';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { View } from '@components/ui/View';
-import { useWasSeen } from '@hooks/useWasSeen';
+import { useAfterPaint } from '@hooks/useAfterPaint';
 
 import { ClassCard } from './ClassCard';
 
 const FIRST_SCREENFUL = 5;
-const NONE: ScheduledClass[] = [];
 /** A browser then neither lays out nor paints the cards that are scrolled away. */
 const SKIPS_OUT_OF_VIEW =
   'web:*:[content-visibility:auto] web:*:[contain-intrinsic-size:auto_7rem]';
@@ -23,7 +22,7 @@ interface Props {
  * rewriting one for another day costs less than building it, so they are keyed by place.
  */
 export function ClassList({ sessions, onPress }: Props): ReactElement {
-  const earlier = useDeferredValue(useWasSeen() ? sessions : NONE, NONE);
+  const earlier = useAfterPaint(sessions);
   const inView = sessions.slice(0, FIRST_SCREENFUL);
   const below = earlier.slice(FIRST_SCREENFUL);
   const isOutdated = earlier[0]?.id !== sessions[0]?.id || earlier.length !== sessions.length;

@@ -1,12 +1,13 @@
 import { daysBetween, localDate, MINUTE, minuteOfDay, type LocalDate } from '@center/core';
 import type { ScheduledClass } from '@center/core/contracts';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Sheet } from '@components/ui/Sheet';
 import { View } from '@components/ui/View';
 import { useDisciplineLook } from '@contexts/DisciplineLooks';
 import { useWording } from '@contexts/Wording';
+import { useAfterPaint } from '@hooks/useAfterPaint';
 import { useCenter } from '@hooks/useCenter';
 import { useNow } from '@hooks/useNow';
 import { layOutWeek, offsetOf, type GridBlock } from '@utils/weekLayout';
@@ -27,7 +28,7 @@ type Block = GridBlock<ScheduledClass>;
 
 /** The blocks above `fold` change with the tap. Those below it, out of view, follow right after. */
 function useInViewFirst(blocks: Block[], fold: number): Block[] {
-  const earlier = useDeferredValue(blocks, []);
+  const earlier = useAfterPaint(blocks);
   if (earlier === blocks) return blocks;
   return [
     ...blocks.filter(({ top }) => top < fold),

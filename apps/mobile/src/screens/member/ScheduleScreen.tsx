@@ -1,6 +1,6 @@
 import { addDays, weekStart, type LocalDate } from '@center/core';
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { Activity, useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { ClassesOf, type ScheduleView } from '@components/schedule/ClassesOf';
@@ -50,7 +50,6 @@ export function ScheduleScreen(): ReactElement {
   const showToday = useCallback(() => setChosenDay(null), []);
 
   const choice = {
-    view,
     disciplineId,
     onClearFilter: () => setDisciplineId(null),
     onSelectDay: showDay,
@@ -92,20 +91,35 @@ export function ScheduleScreen(): ReactElement {
           </View>
         )}
       </View>
-      {view === 'day' ? (
-        <DatePager testID="classes" date={day} step={1} onTurn={move} className="-my-3 grow pb-3">
+      {/* The other view is kept up to date in the background, so that switching only paints it. */}
+      <Activity mode={view === 'day' ? 'visible' : 'hidden'}>
+        <DatePager
+          testID="day-classes"
+          date={day}
+          step={1}
+          onTurn={move}
+          className="-my-3 grow pb-3"
+        >
           {(date) => (
-            <ClassesOf {...choice} date={date}>
+            <ClassesOf {...choice} view="day" date={date}>
               {(sessions) => <DayClasses sessions={sessions} />}
             </ClassesOf>
           )}
         </DatePager>
-      ) : (
+      </Activity>
+      <Activity mode={view === 'week' ? 'visible' : 'hidden'}>
         <View className="-mt-3 grow overflow-hidden rounded-b-3xl bg-white px-1 pb-4">
-          <DatePager testID="classes" date={monday} step={7} onTurn={move} className="grow pt-2.5">
+          <DatePager
+            testID="week-classes"
+            date={monday}
+            step={7}
+            onTurn={move}
+            className="grow pt-2.5"
+          >
             {(date) => (
               <ClassesOf
                 {...choice}
+                view="week"
                 date={date}
                 skeleton={<Skeleton className="mx-3 h-80 rounded-2xl" />}
               >
@@ -114,7 +128,7 @@ export function ScheduleScreen(): ReactElement {
             )}
           </DatePager>
         </View>
-      )}
+      </Activity>
     </Screen>
   );
 }
