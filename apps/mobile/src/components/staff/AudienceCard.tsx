@@ -12,7 +12,7 @@ import { useClassName } from '@hooks/useClassName';
 import { useRoster } from '@hooks/useTimetable';
 import { useToday } from '@hooks/useToday';
 
-import { DayClasses } from './DayClasses';
+import { ClassPicker } from './ClassPicker';
 import { Labelled } from './Labelled';
 
 function ClassAudience({ roster, onPress }: { roster: Roster; onPress: () => void }): ReactElement {
@@ -70,7 +70,7 @@ export function AudienceCard({ classId, onChange }: Props): ReactElement {
         title={t('staff.announce.pickClass')}
         onClose={() => setPicking(false)}
       >
-        <DayClasses day={day} onDayChange={setDay} onPick={pick} />
+        <ClassPicker day={day} onDayChange={setDay} onPick={pick} />
       </Sheet>
     </Card>
   );

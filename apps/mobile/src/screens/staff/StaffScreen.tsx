@@ -2,7 +2,7 @@ import type { LocalDate } from '@center/core';
 import { useState, type ReactElement } from 'react';
 
 import { ActionTiles } from '@components/staff/ActionTiles';
-import { DayClasses } from '@components/staff/DayClasses';
+import { ClassPicker } from '@components/staff/ClassPicker';
 import { ManageCard } from '@components/staff/ManageCard';
 import { StaffOffline } from '@components/staff/StaffOffline';
 import { Card } from '@components/ui/Card';
@@ -55,7 +55,7 @@ export function StaffScreen(): ReactElement {
       </ListHeader>
       <StaffOffline />
       <Card>
-        <DayClasses
+        <ClassPicker
           day={day}
           onDayChange={(next) => setOtherDay(next === today ? undefined : next)}
           onPick={(id) => navigate('Roster', { id })}

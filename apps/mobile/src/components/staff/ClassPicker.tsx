@@ -67,7 +67,7 @@ interface Props {
 }
 
 /** One day's classes to choose from, with arrows to the days around it. */
-export function DayClasses({ day, onDayChange, onPick }: Props): ReactElement {
+export function ClassPicker({ day, onDayChange, onPick }: Props): ReactElement {
   const { t, format } = useWording();
   const zone = useCenter().time_zone;
   const now = useNow(MINUTE);
