@@ -55,3 +55,13 @@ test('preferences reach the profile, and signing out returns to Welcome', async 
   await phone.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(phone.getByTestId('email-input')).toBeVisible();
 });
+
+test('the browser’s Back leaves no sheet lying over another tab', async ({ center, open }) => {
+  const page = await open(await center.member('Ana'));
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Change your photo' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL(/\/app\/home$/);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -36,25 +36,28 @@ export function ConfirmDialog({
   return (
     <Overlay {...overlay} className="justify-center px-4">
       <View className="max-h-[88%] w-full max-w-md rounded-3xl bg-white">
-        <ScrollView contentContainerClassName="gap-3 p-5" keyboardShouldPersistTaps="handled">
+        <ScrollView contentContainerClassName="gap-3 px-5 pt-5" keyboardShouldPersistTaps="handled">
           <SectionTitle title={overlay.title} />
           {message ? <Text color="muted">{message}</Text> : null}
           {children}
+        </ScrollView>
+        <View className="gap-3 p-5">
           <InlineError error={error} />
-          <View className="gap-1 pt-2">
+          {/* The way out gets the focus first, so that Enter pressed twice confirms nothing. */}
+          <View className="flex-col-reverse gap-1">
+            <Button
+              label={cancelLabel ?? t('common.cancel')}
+              variant="ghost"
+              onPress={overlay.onClose}
+            />
             <Button
               label={confirmLabel}
               variant={destructive ? 'destructive' : 'primary'}
               loading={loading}
               onPress={onConfirm}
             />
-            <Button
-              label={cancelLabel ?? t('common.cancel')}
-              variant="ghost"
-              onPress={overlay.onClose}
-            />
           </View>
-        </ScrollView>
+        </View>
       </View>
     </Overlay>
   );

@@ -1,5 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal } from 'react-native';
+
+import { Scrim } from './Scrim';
 
 export interface OverlayProps {
   visible: boolean;
@@ -8,7 +11,7 @@ export interface OverlayProps {
   children?: ReactNode;
 }
 
-/** The scrim under a sheet or a dialog. A tap on it, Back and Escape all close. */
+/** Holds a sheet or a dialog over the screen. A tap beside it, Back and Escape all close. */
 export function Overlay({
   visible,
   title,
@@ -16,6 +19,13 @@ export function Overlay({
   className,
   children,
 }: OverlayProps & { className: string }): ReactElement {
+  const navigation = useNavigation();
+  // A browser's Back changes the tab, and would leave this lying over the next one.
+  useEffect(
+    () => (visible ? navigation.addListener('blur', onClose) : undefined),
+    [navigation, visible, onClose],
+  );
+
   return (
     <Modal
       transparent
@@ -30,12 +40,7 @@ export function Overlay({
         behavior="padding"
         className={`flex-1 items-center bg-black/50 ${className}`}
       >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          className="web:cursor-default web:!shadow-none web:!outline-none absolute inset-0"
-          onPress={onClose}
-        />
+        <Scrim onPress={onClose} />
         {children}
       </KeyboardAvoidingView>
     </Modal>
