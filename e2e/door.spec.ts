@@ -1,5 +1,6 @@
 import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
+import { button, dialog, field } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { shown } from './support/page';
 import { doorCode, holdClocks, openAccessAt } from './support/phone';
@@ -113,5 +114,38 @@ test('the kiosk is paired once, until its key is revoked', async ({ center, page
 
   await page.getByRole('button', { name: 'Unpair' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Unpair' }).click();
-  await expect(page.getByTestId('door-key-input')).toBeVisible();
+  await expect(button(page, 'Pair')).toBeVisible();
+});
+
+test('unpairing takes the door’s key, and a question left open gives way to the scanner', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await pair(page);
+  const question = dialog(page, 'Unpair this reader?');
+  await button(page, 'Unpair').click();
+  await button(question, 'Unpair').click();
+  await expect(question).toContainText('That isn’t this door’s key.');
+  await field(question, 'Door key').fill('a-guess');
+  await expect(question).not.toContainText('That isn’t this door’s key.');
+  await page.keyboard.press('Enter');
+  await expect(question).toContainText('That isn’t this door’s key.');
+
+  await page.clock.fastForward('00:30');
+  await expect(question).toBeHidden();
+  await scanByUsb(page, '8412345678905');
+  await expect(page.getByTestId('door-denied')).toBeVisible();
+
+  await button(page, 'Unpair').click();
+  await expect(field(question, 'Door key')).toBeFocused();
+  await page.keyboard.type(' demo-door-key\n');
+  await expect(button(page, 'Pair')).toBeVisible();
+});
+
+test('staff who open the reader can go back without pairing it', async ({ center, open }) => {
+  const page = await open(await center.staff(), 'staff/doors');
+  await button(page, /^Use this device as a reader/).click();
+  await expect(button(page, 'Pair')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Add a door')).toBeVisible();
 });

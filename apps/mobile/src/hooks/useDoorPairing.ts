@@ -8,9 +8,9 @@ import {
 } from '@tanstack/react-query';
 
 import { isUnauthorized } from '@services/apiError';
-import { doorService, type Pairing } from '@services/door.service';
+import { doorService, isKeyOf, type Pairing } from '@services/door.service';
 
-export type { Pairing };
+export { isKeyOf, type Pairing };
 
 const HEARTBEAT_MS = 10 * SECOND;
 

@@ -15,6 +15,12 @@ export interface Pairing {
   key: string;
 }
 
+const keyOf = (typed: string): string => typed.replace(/\s/g, '');
+
+export function isKeyOf({ key }: Pairing, typed: string): boolean {
+  return keyOf(typed) === key;
+}
+
 async function doorOf(key: string): Promise<string> {
   // Anything else cannot be a key, and cannot be sent in a header either.
   if (!/^[!-~]+$/.test(key)) throw new ApiError('invalid_door_key', 401);
@@ -30,7 +36,7 @@ export const doorService = {
   },
 
   async pair(typedKey: string): Promise<Pairing> {
-    const key = typedKey.replace(/\s/g, '');
+    const key = keyOf(typedKey);
     const pairing = { doorId: await doorOf(key), key };
     await secureStorage.write(PAIRING_KEY, JSON.stringify(pairing));
     return pairing;

@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LanguagePicker } from '@components/language/LanguagePicker';
 import { Banner } from '@components/ui/Banner';
 import { BrandMark } from '@components/ui/BrandMark';
+import { IconButton } from '@components/ui/IconButton';
 import { Text } from '@components/ui/Text';
 import { View } from '@components/ui/View';
 import { columns } from '@constants/theme';
@@ -18,7 +19,7 @@ import { useUnattendedUpdate } from '@hooks/useUpdate';
 import { useWhileShown } from '@hooks/useWhileShown';
 
 import { ScanAnswer } from './ScanAnswer';
-import { UnpairButton } from './UnpairButton';
+import { UnpairDialog } from './UnpairDialog';
 import { UsbScanner } from './UsbScanner';
 import { Viewfinder } from './Viewfinder';
 
@@ -28,6 +29,8 @@ export function DoorReader({ pairing }: { pairing: Pairing }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const trouble = useDoorTrouble(pairing);
   const { scan, isChecking, outcome } = useDoorScans(pairing);
+  const [isUnpairing, setUnpairing] = useState(false);
+  const stopUnpairing = useCallback(() => setUnpairing(false), []);
   useWhileShown(stayAwake);
   useUnattendedUpdate(!isChecking && !outcome);
 
@@ -38,7 +41,12 @@ export function DoorReader({ pairing }: { pairing: Pairing }): ReactElement {
       style={{ paddingTop: top, paddingBottom: bottom }}
     >
       <StatusBar style="light" />
-      <UsbScanner onScan={scan} />
+      {/* Both want the keyboard. */}
+      {isUnpairing ? (
+        <UnpairDialog pairing={pairing} isRevoked={trouble === 'revoked'} onClose={stopUnpairing} />
+      ) : (
+        <UsbScanner onScan={scan} />
+      )}
       <ScrollView contentContainerClassName={`${columns.wide} grow gap-4 p-4`}>
         <View className="flex-row items-center gap-3">
           <BrandMark size={44} />
@@ -50,7 +58,12 @@ export function DoorReader({ pairing }: { pairing: Pairing }): ReactElement {
               {t('door.name', { door: pairing.doorId })}
             </Text>
           </View>
-          <UnpairButton />
+          <IconButton
+            icon="unlink"
+            variant="onBrand"
+            label={t('door.unpair.action')}
+            onPress={() => setUnpairing(true)}
+          />
         </View>
         {trouble && (
           <Banner testID="door-trouble" tone="danger" message={t(`door.reason.${trouble}`)} />

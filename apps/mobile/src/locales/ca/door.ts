@@ -38,5 +38,8 @@ export const door: Translation<typeof source> = {
     action: 'Desvincula',
     title: 'Vols desvincular aquest lector?',
     message: 'Deixarà de comprovar codis fins que algú torni a introduir una clau.',
+    keyHint:
+      'Només la té l’equip. Si s’ha perdut, revoca la porta des de la pestanya Equip i no caldrà.',
+    wrongKey: 'Aquesta no és la clau d’aquesta porta.',
   },
 };

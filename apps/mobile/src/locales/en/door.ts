@@ -34,5 +34,8 @@ export const door = {
     action: 'Unpair',
     title: 'Unpair this reader?',
     message: 'It stops checking codes until someone enters a door key again.',
+    keyHint:
+      'Only staff have it. If it is lost, revoke the door from the Staff tab and none is needed.',
+    wrongKey: 'That isn’t this door’s key.',
   },
 } as const;

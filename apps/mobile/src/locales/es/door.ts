@@ -38,5 +38,8 @@ export const door: Translation<typeof source> = {
     action: 'Desvincular',
     title: '¿Desvincular este lector?',
     message: 'Dejará de comprobar códigos hasta que alguien vuelva a introducir una clave.',
+    keyHint:
+      'Solo la tiene el equipo. Si se ha perdido, revoca la puerta desde la pestaña Equipo y no hará falta.',
+    wrongKey: 'Esa no es la clave de esta puerta.',
   },
 };
