@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { button, dialog } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { shown } from './support/page';
 
@@ -18,7 +19,6 @@ async function choose(page: Page, files: (Buffer | Promise<Buffer>)[]) {
 }
 
 const posts = (page: Page) => page.getByTestId('feed').getByTestId('post');
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const widths = (images: HTMLImageElement[]) => images.map((image) => image.naturalWidth);
 
 test('Acceptance check 9: Community post', async ({ center, open }) => {
@@ -128,6 +128,27 @@ test('a member likes, comments and reports, and staff hide the post as it is rea
   await expect(shown(page, 'This post is no longer here')).toBeVisible();
   await button(page, 'See the other posts').click();
   await expect(shown(page, 'No posts yet')).toBeVisible();
+});
+
+test('staff keep a post hidden after three reports, and are told though the news comes first', async ({
+  center,
+  open,
+}) => {
+  const post = await (await center.member('Ana')).call('POST /posts', { text: 'Cheap gloves' });
+  for (const name of ['Biel', 'Carla', 'Dani']) {
+    await (await center.member(name)).call(`POST /posts/${post.id}/reports`, { reason: 'Advert' });
+  }
+  const page = await open(await center.staff(), 'staff/posts', { serviceWorkers: 'block' });
+  await page.route(`**/staff/posts/${post.id}/hide`, async (route) => {
+    const response = await route.fetch();
+    await expect(shown(page, 'Nothing to review')).toBeVisible();
+    await route.fulfill({ response });
+  });
+
+  await expect(page.getByTestId('flagged-post')).toContainText('3 reports');
+  await button(page, 'Keep hidden').click();
+  await button(dialog(page, 'Keep this post hidden?'), 'Keep hidden').click();
+  await expect(shown(page, 'The post is hidden.')).toBeVisible();
 });
 
 test('a long feed loads as it scrolls, and keeps few posts mounted', async ({ center, open }) => {

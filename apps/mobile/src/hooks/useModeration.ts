@@ -5,6 +5,7 @@ import { communityService, type ReviewState } from '@services/community.service'
 
 import { usePagedList } from './usePagedList';
 import { postKeys, usePostsChange } from './usePosts';
+import { useStaffWrite, type StaffWrite } from './useStaffWrite';
 
 export function useFlaggedPosts(state: ReviewState): UseInfiniteQueryResult<FlaggedPost[]> {
   return usePagedList(postKeys.flagged(state), (cursor) => communityService.flagged(state, cursor));
@@ -17,10 +18,6 @@ export function useReportPost(
   return usePostsChange((reason) => communityService.report(id, reason), onDone);
 }
 
-export function useSetHidden(
-  id: string,
-  hidden: boolean,
-  onDone: () => void,
-): UseMutationResult<unknown, Error, void> {
-  return usePostsChange(() => communityService.setHidden(id, hidden), onDone);
+export function useSetHidden(id: string): StaffWrite<boolean> {
+  return useStaffWrite((hidden) => communityService.setHidden(id, hidden), ['posts']);
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmDialog } from '@components/ui/ConfirmDialog';
+import { ConfirmWrite } from '@components/staff/ConfirmWrite';
 import { useWording } from '@contexts/Wording';
 import { useSetHidden } from '@hooks/useModeration';
-import { showToast } from '@utils/toast';
 
-export type Decision = 'hide' | 'restore';
+const LEAVES_HIDDEN = { hide: true, keepHidden: true, restore: false, keepVisible: false };
+
+export type Decision = keyof typeof LEAVES_HIDDEN;
 
 interface Props {
   id: string;
@@ -15,20 +16,17 @@ interface Props {
 
 export function DecisionDialog({ id, decision, onClose }: Props): ReactElement {
   const { t } = useWording();
-  const decide = useSetHidden(id, decision === 'hide', () => {
-    showToast(t(`community.decision.${decision}.done`));
-    onClose();
-  });
+  const setHidden = useSetHidden(id);
+  const hidden = LEAVES_HIDDEN[decision];
   return (
-    <ConfirmDialog
-      visible
-      destructive={decision === 'hide'}
+    <ConfirmWrite
+      destructive={hidden}
       title={t(`community.decision.${decision}.question`)}
       message={t(`community.decision.${decision}.effect`)}
       confirmLabel={t(`community.decision.${decision}.action`)}
-      loading={decide.isPending}
-      error={decide.error}
-      onConfirm={() => decide.mutate()}
+      done={t(hidden ? 'community.review.nowHidden' : 'community.review.nowVisible')}
+      write={setHidden}
+      input={hidden}
       onClose={onClose}
     />
   );

@@ -20,6 +20,8 @@ export const FlaggedPostCard = memo(function FlaggedPostCard({
   const online = useOnline();
   const [decision, setDecision] = useState<Decision>();
   const isPending = post.reports.length > 0;
+  const toShow = post.hidden ? 'restore' : 'keepVisible';
+  const toHide = post.hidden ? 'keepHidden' : 'hide';
 
   return (
     <Card testID="flagged-post">
@@ -40,20 +42,18 @@ export const FlaggedPostCard = memo(function FlaggedPostCard({
         <Button
           compact
           variant="secondary"
-          label={t(post.hidden ? 'community.decision.restore.action' : 'community.review.keep')}
+          label={t(`community.decision.${toShow}.action`)}
           disabled={!online}
-          onPress={() => setDecision('restore')}
+          onPress={() => setDecision(toShow)}
           className="grow"
         />
         {isPending && (
           <Button
             compact
             variant="danger"
-            label={t(
-              post.hidden ? 'community.review.keepHidden' : 'community.decision.hide.action',
-            )}
+            label={t(`community.decision.${toHide}.action`)}
             disabled={!online}
-            onPress={() => setDecision('hide')}
+            onPress={() => setDecision(toHide)}
             className="grow"
           />
         )}

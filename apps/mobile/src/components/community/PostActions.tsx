@@ -12,10 +12,10 @@ import { useOnline } from '@hooks/useOnline';
 import { useDeletePost } from '@hooks/usePosts';
 import { showToast } from '@utils/toast';
 
-import { DecisionDialog, type Decision } from './DecisionDialog';
+import { DecisionDialog } from './DecisionDialog';
 import { ReportSheet } from './ReportSheet';
 
-type Action = 'delete' | 'report' | Decision;
+type Action = 'delete' | 'report' | 'hide' | 'restore';
 
 const ICONS: Record<Action, IconName> = {
   delete: 'trash-outline',

@@ -23,7 +23,13 @@ export function ConfirmWrite<Input>({
   onDone,
   ...dialog
 }: Props<Input>): ReactElement {
-  function finish(): void {
+  // Awaited, because the write may take away the very row that holds this dialog.
+  async function confirm(): Promise<void> {
+    try {
+      await write.mutateAsync(input);
+    } catch {
+      return;
+    }
     showToast(done);
     dialog.onClose();
     onDone?.();
@@ -34,7 +40,7 @@ export function ConfirmWrite<Input>({
       visible
       loading={write.isPending}
       error={write.error}
-      onConfirm={() => write.mutate(input, { onSuccess: finish })}
+      onConfirm={() => void confirm()}
       {...dialog}
     />
   );

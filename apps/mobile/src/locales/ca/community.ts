@@ -87,13 +87,21 @@ export const community: Translation<typeof source> = {
       effect:
         'Els membres no la veuran, i s’avisa qui l’ha escrita. La pots tornar a mostrar més endavant.',
       action: 'Oculta',
-      done: 'Publicació oculta.',
     },
     restore: {
       question: 'Vols mostrar aquesta publicació?',
       effect: 'Els membres la veuran a la comunitat, i les denúncies s’esborren.',
       action: 'Mostra',
-      done: 'Publicació visible.',
+    },
+    keepHidden: {
+      question: 'Vols deixar oculta aquesta publicació?',
+      effect: 'Les denúncies s’esborren. La pots tornar a mostrar més endavant.',
+      action: 'Deixa-la oculta',
+    },
+    keepVisible: {
+      question: 'Vols deixar visible aquesta publicació?',
+      effect: 'Les denúncies s’esborren, i el recompte torna a començar.',
+      action: 'Deixa-la visible',
     },
   },
   review: {
@@ -102,8 +110,8 @@ export const community: Translation<typeof source> = {
     reports_one: '{{count}} denúncia',
     reports_other: '{{count}} denúncies',
     reason: '«{{reason}}»',
-    keep: 'Deixa-la visible',
-    keepHidden: 'Deixa-la oculta',
+    nowHidden: 'Publicació oculta.',
+    nowVisible: 'Publicació visible.',
     state: {
       reported: {
         tab: 'Denunciades',

@@ -79,13 +79,21 @@ export const community = {
       question: 'Hide this post?',
       effect: 'Members won’t see it, and its author is told. You can show it again later.',
       action: 'Hide',
-      done: 'The post is hidden.',
     },
     restore: {
       question: 'Show this post?',
       effect: 'Members will see it in the feed, and its reports are cleared.',
       action: 'Show',
-      done: 'The post is visible.',
+    },
+    keepHidden: {
+      question: 'Keep this post hidden?',
+      effect: 'Its reports are cleared. You can show it again later.',
+      action: 'Keep hidden',
+    },
+    keepVisible: {
+      question: 'Keep this post visible?',
+      effect: 'Its reports are cleared, and the count starts again.',
+      action: 'Keep visible',
     },
   },
   review: {
@@ -94,8 +102,8 @@ export const community = {
     reports_one: '{{count}} report',
     reports_other: '{{count}} reports',
     reason: '“{{reason}}”',
-    keep: 'Keep visible',
-    keepHidden: 'Keep hidden',
+    nowHidden: 'The post is hidden.',
+    nowVisible: 'The post is visible.',
     state: {
       reported: {
         tab: 'Reported',

@@ -88,13 +88,21 @@ export const community: Translation<typeof source> = {
       effect:
         'Los miembros no la verán, y se avisa a quien la escribió. Puedes volver a mostrarla más adelante.',
       action: 'Ocultar',
-      done: 'Publicación oculta.',
     },
     restore: {
       question: '¿Mostrar esta publicación?',
       effect: 'Los miembros la verán en la comunidad, y sus denuncias se borran.',
       action: 'Mostrar',
-      done: 'Publicación visible.',
+    },
+    keepHidden: {
+      question: '¿Dejar oculta esta publicación?',
+      effect: 'Sus denuncias se borran. Puedes volver a mostrarla más adelante.',
+      action: 'Dejar oculta',
+    },
+    keepVisible: {
+      question: '¿Dejar visible esta publicación?',
+      effect: 'Sus denuncias se borran, y la cuenta vuelve a empezar.',
+      action: 'Dejar visible',
     },
   },
   review: {
@@ -103,8 +111,8 @@ export const community: Translation<typeof source> = {
     reports_one: '{{count}} denuncia',
     reports_other: '{{count}} denuncias',
     reason: '«{{reason}}»',
-    keep: 'Dejar visible',
-    keepHidden: 'Dejar oculta',
+    nowHidden: 'Publicación oculta.',
+    nowVisible: 'Publicación visible.',
     state: {
       reported: {
         tab: 'Denunciadas',
