@@ -50,6 +50,8 @@ test('removing a member frees the place, and adding one follows the rules', asyn
   await expect(page.getByRole('checkbox')).toHaveCount(0);
   await button(page, /^Ana/).click();
   await button(page, 'Remove from class').click();
+  await button(dialog(page, 'Remove Ana?'), 'Cancel').click();
+  await button(dialog(page, 'Ana'), 'Remove from class').click();
   await button(dialog(page, 'Remove Ana?'), 'Remove from class').click();
   await expect(page.getByTestId('roster')).toContainText('Biel');
   await expect(page.getByTestId('waitlist')).toBeHidden();

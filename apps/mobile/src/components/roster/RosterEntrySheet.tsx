@@ -61,7 +61,8 @@ export function RosterEntrySheet({ entry, onClose }: Props): ReactElement {
           done={t('staff.roster.removed', { name })}
           write={remove}
           input={undefined}
-          onClose={onClose}
+          onDone={onClose}
+          onClose={() => setRemoving(false)}
         />
       )}
     </Sheet>
