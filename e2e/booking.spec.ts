@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
+import { button } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { shown } from './support/page';
 
 const TONIGHT = '2027-03-10T19:00:00+01:00';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const confirm = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
@@ -151,4 +150,13 @@ test('a lost reply ends with the truth on screen, also without the live connecti
   await expect(button(page, 'Cancel booking')).toBeEnabled();
   await expect(page.getByRole('alert')).toBeHidden();
   expect((await anna.call('GET /bookings')).items).toMatchObject([{ status: 'booked' }]);
+});
+
+test('a room’s name stays on one line on a narrow phone', async ({ center, open }) => {
+  const session = await center.addClass(TONIGHT, { room: 'Tatami gran' });
+  const page = await open(await center.member('Ana'), `classes/${session.id}`);
+  for (const width of [320, 360, 390]) {
+    await page.setViewportSize({ width, height: 844 });
+    await expect(shown(page, 'Tatami gran')).toHaveCSS('height', '24px');
+  }
 });

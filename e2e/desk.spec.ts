@@ -15,7 +15,7 @@ test('reception sells to someone new, who finds the plan at their first sign-in'
   await expect(shown(page, '10 Mar – 8 Apr 2027')).toBeVisible();
   await button(page, 'Record sale · €49.90').click();
 
-  await expect(page.getByTestId('member-purchases')).toContainText(/Monthly · €49.90.*Card/);
+  await expect(page.getByTestId('member-purchases')).toContainText(/Monthly.*€49.90 · Card/);
   const laia = await center.member('Laia', { email: 'laia@example.test', plan: null });
   const phone = await open(laia, 'access');
   await expect(phone.getByTestId('door-code')).toBeVisible();

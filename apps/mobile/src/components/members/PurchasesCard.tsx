@@ -22,7 +22,7 @@ export function PurchasesCard({ purchases }: { purchases: Purchase[] }): ReactEl
       <SectionTitle title={t('desk.file.purchases')} />
       {purchases.slice(0, limit).map((purchase) => {
         const { id, product, amount_cents, method, status, created_at } = purchase;
-        const title = `${format.name(product)} · ${format.price(amount_cents)}`;
+        const title = format.name(product);
         const refund = (
           <Button
             compact
@@ -37,7 +37,7 @@ export function PurchasesCard({ purchases }: { purchases: Purchase[] }): ReactEl
             key={id}
             title={title}
             caption={format.date(created_at)}
-            subtitle={t(`shop.method.${method}`)}
+            subtitle={`${format.price(amount_cents)} · ${t(`shop.method.${method}`)}`}
             trailing={status === 'paid' ? refund : <PurchaseStatusPill status={status} />}
           />
         );

@@ -20,7 +20,7 @@ function Line({ label, value }: { label: string; value: string }): ReactElement 
   return (
     <View className="flex-row flex-wrap justify-between gap-x-3">
       <Text variant="small">{label}</Text>
-      <Text variant="label" selectable>
+      <Text variant="label" selectable className="grow text-right">
         {value}
       </Text>
     </View>

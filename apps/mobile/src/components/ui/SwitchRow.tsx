@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, Pressable, Switch } from 'react-native';
+import { Platform, Pressable, Switch, type SwitchProps } from 'react-native';
 
 import { colors, type Tone } from '@constants/theme';
 
@@ -7,9 +7,14 @@ import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { View } from './View';
 
-const WEB_LOOK = Platform.select({
-  web: { activeThumbColor: colors.white, style: { width: 48, height: 26 } },
-});
+/** A phone's own switch has its size, and dims when it is disabled. */
+const webLook = (disabled?: boolean): SwitchProps | undefined =>
+  Platform.select({
+    web: {
+      activeThumbColor: colors.white,
+      style: { width: 48, height: 26, opacity: disabled ? 0.4 : 1 },
+    },
+  });
 
 interface Props {
   label: string;
@@ -38,7 +43,7 @@ export function SwitchRow({ label, hint, icon, tone, ...toggle }: Props): ReactE
         aria-label={label}
         trackColor={{ false: colors.outline, true: colors.brand }}
         thumbColor={colors.white}
-        {...WEB_LOOK}
+        {...webLook(toggle.disabled)}
         {...toggle}
       />
     </View>
