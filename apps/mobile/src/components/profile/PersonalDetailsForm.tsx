@@ -9,6 +9,7 @@ import { InlineError } from '@components/ui/InlineError';
 import { DiscardGuard } from '@components/ui/DiscardGuard';
 import { useWording } from '@contexts/Wording';
 import { useMe, useUpdateMe } from '@hooks/useMe';
+import { dayFirst } from '@utils/dayFirst';
 
 const resolver = zodResolver(personalDetailsInput);
 
@@ -21,7 +22,7 @@ export function PersonalDetailsForm({ onSaved }: { onSaved?: () => void }): Reac
     resolver,
     defaultValues: {
       display_name: me.display_name ?? '',
-      birth_date: me.birth_date?.split('-').reverse().join('/') ?? '',
+      birth_date: me.birth_date ? dayFirst(me.birth_date) : '',
       phone: me.phone ?? '',
       emergency_contact: me.emergency_contact ?? '',
     },

@@ -4,6 +4,7 @@ import { useState, type ChangeEvent, type ReactElement } from 'react';
 
 import { Icon } from '@components/ui/Icon';
 import { useWording } from '@contexts/Wording';
+import { dayFirst } from '@utils/dayFirst';
 
 import type { WallClockProps } from './WallClockInput';
 
@@ -14,7 +15,7 @@ const QUARTER_HOURS = Array.from({ length: 96 }, (_, quarter) =>
 const MODES = {
   date: {
     icon: 'calendar',
-    write: (day: string) => day.split('-').reverse().join('/'),
+    write: dayFirst,
     read: (text: string) => dateInput.safeParse(text).data,
   },
   time: { icon: 'time', write: (time: string) => time, read: parseTypedTime },
@@ -64,7 +65,7 @@ export function WallClockInput({
         aria-invalid={invalid}
         onChange={({ target }) => type(target.value)}
         onBlur={() => value && setText(write(value))}
-        className={`bg-inset text-ink disabled:text-muted disabled:border-line min-h-12 w-full rounded-xl border py-3 pl-3.5 pr-[44px] font-sans text-[1rem] leading-[22px] ${invalid ? 'border-danger' : 'border-outline'}`}
+        className={`bg-inset text-ink disabled:text-muted disabled:border-line min-h-12 w-full rounded-xl border py-3 pl-3.5 pr-[44px] font-sans text-[1rem] leading-[22px] ${invalid ? 'border-danger !outline-danger' : 'border-outline'}`}
       />
       <div className="absolute inset-y-0 right-0 flex w-[44px] items-center justify-center">
         <Icon name={icon} color={disabled ? 'faded' : 'brand'} />

@@ -37,7 +37,7 @@ export function ExtendSheet({ classId, onClose }: Props): ReactElement {
       }}
     >
       <Text color="muted">{t('staff.extend.about')}</Text>
-      <WeeksChoice label={t('staff.editor.weeks')} value={weeks} onChange={setWeeks} />
+      <WeeksChoice value={weeks} onChange={setWeeks} />
     </FormSheet>
   );
 }

@@ -27,7 +27,7 @@ export function RepeatFields({ weeks, onChange }: Props): ReactElement {
         value={repeats}
         onValueChange={toggle}
       />
-      {repeats && <WeeksChoice label={t('staff.editor.weeks')} value={weeks} onChange={onChange} />}
+      {repeats && <WeeksChoice value={weeks} onChange={onChange} />}
     </>
   );
 }
