@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
+import { button } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { shown } from './support/page';
 import { swipe } from './support/swipe';
 
 const TONIGHT = '2027-03-10T19:00:00+01:00';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const choice = (page: Page, name: string | RegExp) =>
   page.getByRole('radio', { name, exact: true });
 
