@@ -7,6 +7,16 @@ import { mediaUrl } from '@utils/mediaUrl';
 
 const USUAL_SHAPE = 4 / 3;
 const TALLEST_SHAPE = 1 / 2;
+/** Which photos each column of the mosaic holds, by their number. They read from left to right. */
+const COLUMNS: Record<number, number[][]> = {
+  1: [[0]],
+  2: [[0], [1]],
+  3: [[0], [1, 2]],
+  4: [
+    [0, 2],
+    [1, 3],
+  ],
+};
 
 interface PhotoProps {
   url: string;
@@ -54,8 +64,7 @@ export function PostPhotos({ urls, whole }: Props): ReactElement {
   ));
   if (whole) return <View className="gap-2">{photos}</View>;
 
-  const split = Math.floor(photos.length / 2);
-  const columns = [photos.slice(0, split), photos.slice(split)].filter(({ length }) => length > 0);
+  const columns = COLUMNS[photos.length] ?? [];
   return (
     <View
       className="flex-row gap-1 overflow-hidden rounded-2xl"
@@ -63,7 +72,7 @@ export function PostPhotos({ urls, whole }: Props): ReactElement {
     >
       {columns.map((column, index) => (
         <View key={index} className="flex-1 gap-1">
-          {column}
+          {column.map((place) => photos[place])}
         </View>
       ))}
     </View>
