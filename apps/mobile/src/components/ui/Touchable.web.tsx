@@ -10,8 +10,11 @@ export function Touchable({
   testID,
   onPress,
   onPressIn,
+  disabled,
   ...shared
 }: TouchableProps): ReactElement {
+  // A disabled button loses the focus, which one that is only busy should keep.
+  const isBusy = shared['aria-busy'];
   return (
     <button
       type="button"
@@ -19,7 +22,9 @@ export function Touchable({
       style={cssOf(style)}
       data-testid={testID}
       onPointerDown={onPressIn}
-      onClick={() => onPress?.()}
+      disabled={disabled && !isBusy}
+      aria-disabled={disabled}
+      onClick={() => disabled || onPress?.()}
       {...shared}
     />
   );
