@@ -170,7 +170,7 @@ test('a member sets and removes their avatar', async ({ center, open }) => {
   const avatar = button(page, 'Change your photo');
   await avatar.click();
   await choose(page, [picture('teal').webp().toBuffer()]);
-  await expect.poll(() => avatar.locator('img').evaluateAll(widths)).toEqual([720]);
+  await expect.poll(() => avatar.locator('img').evaluateAll(widths)).toEqual([384]);
 
   await avatar.click();
   await button(page, 'Remove photo').click();

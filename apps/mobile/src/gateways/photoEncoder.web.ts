@@ -2,11 +2,11 @@ import { colors } from '@constants/theme';
 import { JPEG_QUALITY, uploadSize } from '@utils/photoSize';
 
 /** Expo's manipulator resizes in JavaScript on the web, and turns what is transparent black. */
-export async function encodeForUpload(uri: string): Promise<string> {
+export async function encodeForUpload(uri: string, longestSide: number): Promise<string> {
   const image = new Image();
   image.src = uri;
   await image.decode();
-  const { width, height } = uploadSize(image);
+  const { width, height } = uploadSize(image, longestSide);
   const canvas = new OffscreenCanvas(width, height);
   const pen = canvas.getContext('2d');
   if (!pen) throw new Error('The browser gave no canvas to draw on.');

@@ -1,3 +1,4 @@
+import { MAX_PHOTO_SIDE } from '@center/core';
 import { useState } from 'react';
 
 import { encodeForUpload } from '@gateways/photoEncoder';
@@ -13,7 +14,11 @@ export interface PhotoPicker {
 }
 
 /** Takes up to `room` photos and hands over each, as a JPEG that is ready to upload. */
-export function usePhotoPicker(room: number, onPhoto: (uri: string) => void): PhotoPicker {
+export function usePhotoPicker(
+  room: number,
+  onPhoto: (uri: string) => void,
+  longestSide = MAX_PHOTO_SIDE,
+): PhotoPicker {
   const [isPreparing, setPreparing] = useState(false);
   const [problem, setProblem] = useState<PhotoProblem>();
 
@@ -27,7 +32,7 @@ export function usePhotoPicker(room: number, onPhoto: (uri: string) => void): Ph
     setPreparing(true);
     // One at a time: a decoded photo takes some 50 MB.
     for (const uri of chosen.slice(0, room)) {
-      await encodeForUpload(uri).then(onPhoto, () => setProblem('unreadable'));
+      await encodeForUpload(uri, longestSide).then(onPhoto, () => setProblem('unreadable'));
     }
     setPreparing(false);
   }

@@ -1,3 +1,4 @@
+import { AVATAR_SIDE } from '@center/core';
 import { useState, type ReactElement } from 'react';
 
 import { Avatar } from '@components/ui/Avatar';
@@ -25,7 +26,7 @@ function AvatarSheet({ onClose }: { onClose: () => void }): ReactElement {
     showToast(t('community.avatar.saved'));
     onClose();
   });
-  const picker = usePhotoPicker(1, save.mutate);
+  const picker = usePhotoPicker(1, save.mutate, AVATAR_SIDE);
 
   return (
     <Sheet visible title={t('community.avatar.title')} onClose={onClose}>
