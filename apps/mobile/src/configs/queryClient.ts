@@ -1,4 +1,4 @@
-import { DAY } from '@center/core';
+import { DAY, SECOND } from '@center/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { onlineManager, QueryClient, type Query } from '@tanstack/react-query';
@@ -21,6 +21,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
+export const FRESH_MS = 30 * SECOND;
 const KEEP_STORED_MS = 30 * DAY;
 /** Raising it discards the stored answers: only for a release that cannot read the old ones. */
 const STORED_SHAPES = '1';
@@ -41,7 +42,7 @@ export const queryClient = new QueryClient({
       networkMode: 'always',
       refetchOnReconnect: true,
       retry: isWorthRetrying,
-      staleTime: 30_000,
+      staleTime: FRESH_MS,
       gcTime: Infinity,
     },
     mutations: { networkMode: 'always' },

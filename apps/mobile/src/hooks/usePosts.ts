@@ -1,5 +1,4 @@
 import type { Page, Post } from '@center/core/contracts';
-import { useIsFocused } from '@react-navigation/native';
 import {
   useMutation,
   useQuery,
@@ -17,6 +16,7 @@ import { isGone } from '@utils/isGone';
 import { showToast } from '@utils/toast';
 
 import { useErrorText } from './useErrorText';
+import { useIsInFront } from './useIsInFront';
 import { usePagedList } from './usePagedList';
 
 export const postKeys = {
@@ -50,9 +50,9 @@ export function absenceOf({ error }: { error: unknown }): 'locked' | 'gone' | un
 
 /** Out of sight it loads once, to be ready, and catches up with the news when it is looked at. */
 export function useFeed(): UseInfiniteQueryResult<Post[]> {
-  const isFocused = useIsFocused();
+  const isInFront = useIsInFront(postKeys.feed);
   return usePagedList(postKeys.feed, communityService.feed, {
-    enabled: ({ state }) => isFocused || state.status === 'pending',
+    enabled: ({ state }) => isInFront() || state.status === 'pending',
   });
 }
 

@@ -1,6 +1,5 @@
 import { addDays, SECOND, type LocalDate } from '@center/core';
 import type { Booking, ClassDetail, ScheduledClass, ScheduleWeek } from '@center/core/contracts';
-import { useIsFocused } from '@react-navigation/native';
 import {
   useQuery,
   useQueryClient,
@@ -12,6 +11,8 @@ import { useEffect } from 'react';
 
 import { queryClient } from '@configs/queryClient';
 import { scheduleService } from '@services/schedule.service';
+
+import { useIsInFront } from './useIsInFront';
 
 export const scheduleKeys = {
   all: ['schedule'] as const,
@@ -28,13 +29,13 @@ export function weekQuery(monday: LocalDate): UseQueryOptions<ScheduleWeek> {
   };
 }
 
-/** Only the screen in front follows a rush. One that comes back to the front catches up. */
-function useWhileInFront(): { enabled: boolean; refetchOnWindowFocus: 'always' } {
-  return { enabled: useIsFocused(), refetchOnWindowFocus: 'always' };
+function useWhileInFront<Data>(query: UseQueryOptions<Data>): UseQueryResult<Data> {
+  const enabled = useIsInFront(query.queryKey);
+  return useQuery({ ...query, enabled, refetchOnWindowFocus: 'always' });
 }
 
 export function useWeek(monday: LocalDate): UseQueryResult<ScheduleWeek> {
-  return useQuery({ ...weekQuery(monday), ...useWhileInFront() });
+  return useWhileInFront(weekQuery(monday));
 }
 
 /** Loads the weeks on either side without watching them, so that moving never shows a blank. */
@@ -73,7 +74,7 @@ interface ClassQuery {
 
 export function useClass(id: string): ClassQuery {
   const client = useQueryClient();
-  const detail = useQuery({ ...classQuery(id), ...useWhileInFront() });
+  const detail = useWhileInFront(classQuery(id));
   return { detail, session: detail.data ?? storedClass(client, id) };
 }
 

@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { startTransition, useCallback, useState } from 'react';
 
-/** False for a screen that has only been drawn ahead, and true from when it is first opened. */
+/** False for a screen that has only been drawn ahead, and true just after it is first opened. */
 export function useWasSeen(): boolean {
-  const isFocused = useIsFocused();
-  const [wasSeen, setSeen] = useState(isFocused);
-  if (isFocused && !wasSeen) setSeen(true);
+  const navigation = useNavigation();
+  const [wasSeen, setSeen] = useState(() => navigation.isFocused());
+  useFocusEffect(useCallback(() => startTransition(() => setSeen(true)), []));
   return wasSeen;
 }

@@ -1,5 +1,6 @@
 import { DOOR_WINDOW_MS, SECOND } from '@center/core';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
 
 import { Text } from '@components/ui/Text';
@@ -8,7 +9,7 @@ import { colors } from '@constants/theme';
 import { useWording } from '@contexts/Wording';
 import { useNow } from '@hooks/useNow';
 
-export function CodeCountdown(): ReactElement {
+function Ring(): ReactElement {
   const { t } = useWording();
   const now = useNow(SECOND);
   const seconds = Math.ceil((DOOR_WINDOW_MS - (now % DOOR_WINDOW_MS)) / SECOND);
@@ -33,4 +34,9 @@ export function CodeCountdown(): ReactElement {
       </CountdownCircleTimer>
     </View>
   );
+}
+
+/** It ticks only while it can be seen. */
+export function CodeCountdown(): ReactNode {
+  return useIsFocused() && <Ring />;
 }

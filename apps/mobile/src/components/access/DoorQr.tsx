@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -31,7 +30,6 @@ function useModuleSize(): number {
 export function DoorQr({ code }: { code: string }): ReactElement {
   const { t } = useWording();
   const moduleSize = useModuleSize();
-  const isFocused = useIsFocused();
   useWhileShown(brighten);
   useWhileShown(stayAwake);
 
@@ -54,7 +52,7 @@ export function DoorQr({ code }: { code: string }): ReactElement {
         />
       </View>
       <View className="max-w-full flex-row items-center gap-3 px-4">
-        {isFocused && <CodeCountdown />}
+        <CodeCountdown />
         <View className="shrink">
           <Text variant="strong">{t('access.holdUp')}</Text>
           <Text variant="caption">{t('access.renews')}</Text>

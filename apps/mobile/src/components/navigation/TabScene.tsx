@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
 import {
   startTransition,
@@ -8,7 +9,6 @@ import {
 } from 'react';
 
 import { useGate } from '@hooks/useGate';
-import { useWasSeen } from '@hooks/useWasSeen';
 
 import { Scene } from './Scene';
 
@@ -17,15 +17,15 @@ const TURN_MS = 150;
 
 /** A covered tab is drawn in the background when its turn comes, and is then one frame away. */
 export function TabScene({ turn, children }: PropsWithChildren<{ turn: number }>): ReactElement {
-  const wasSeen = useWasSeen();
+  const isFocused = useIsFocused();
   const isRestoring = useIsRestoring();
   const gate = useGate();
-  const [hadTurn, setHadTurn] = useState(false);
-  const isDrawn = wasSeen || hadTurn;
+  const [isDrawn, setDrawn] = useState(isFocused);
+  if (isFocused && !isDrawn) setDrawn(true);
 
   useEffect(() => {
     if (isDrawn || isRestoring || gate) return;
-    const timer = setTimeout(() => startTransition(() => setHadTurn(true)), turn * TURN_MS);
+    const timer = setTimeout(() => startTransition(() => setDrawn(true)), turn * TURN_MS);
     return () => clearTimeout(timer);
   }, [isDrawn, isRestoring, gate, turn]);
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { MembersOnly } from '@components/community/MembersOnly';
 import { PostCard } from '@components/community/PostCard';
@@ -19,7 +19,7 @@ export function CommunityScreen(): ReactElement {
   const { t } = useWording();
   const online = useOnline();
   const feed = useFeed();
-  const wasSeen = useDeferredValue(useWasSeen());
+  const wasSeen = useWasSeen();
   const isLocked = absenceOf(feed) === 'locked';
   const posts = isLocked ? undefined : feed.data;
   const compose = {
