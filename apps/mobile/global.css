@@ -52,6 +52,11 @@
   }
 }
 
+/* Clipping is all that is meant, and spares the browser a scroll area for each card and avatar. */
+.view.overflow-hidden {
+  overflow: clip;
+}
+
 body {
   margin: 0;
   font: 1rem / 1.5 theme('fontFamily.sans');

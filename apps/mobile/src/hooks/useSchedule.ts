@@ -42,7 +42,11 @@ export function useWeek(monday: LocalDate): UseQueryResult<ScheduleWeek> {
 export function useNeighbouringWeeks(monday: LocalDate): void {
   const client = useQueryClient();
   useEffect(() => {
-    for (const days of [7, -7]) void client.prefetchQuery(weekQuery(addDays(monday, days)));
+    // The timer lets this week be painted first.
+    const timer = setTimeout(() => {
+      for (const days of [7, -7]) void client.prefetchQuery(weekQuery(addDays(monday, days)));
+    });
+    return () => clearTimeout(timer);
   }, [client, monday]);
 }
 

@@ -1,12 +1,17 @@
+import { MINUTE } from '@center/core';
 import type { ScheduledClass } from '@center/core/contracts';
 import type { ReactElement } from 'react';
 
 import { View } from '@components/ui/View';
 import { useAfterPaint } from '@hooks/useAfterPaint';
+import { useFold } from '@hooks/useFold';
+import { useNow } from '@hooks/useNow';
+import { isOver } from '@utils/standing';
 
 import { ClassCard } from './ClassCard';
 
-const FIRST_SCREENFUL = 5;
+/** With the gap. A class that is over has no row of faces. */
+const CARD_HEIGHT = { open: 126, over: 88 };
 /** A browser then neither lays out nor paints the cards that are scrolled away. */
 const SKIPS_OUT_OF_VIEW =
   'web:*:[content-visibility:auto] web:*:[contain-intrinsic-size:auto_7rem]';
@@ -23,8 +28,11 @@ interface Props {
  */
 export function ClassList({ sessions, onPress }: Props): ReactElement {
   const earlier = useAfterPaint(sessions);
-  const inView = sessions.slice(0, FIRST_SCREENFUL);
-  const below = earlier.slice(FIRST_SCREENFUL);
+  const now = useNow(MINUTE);
+  const isPast = sessions.every((one) => isOver(one, now));
+  const screenful = Math.ceil(useFold() / (isPast ? CARD_HEIGHT.over : CARD_HEIGHT.open));
+  const inView = sessions.slice(0, screenful);
+  const below = earlier.slice(screenful);
   const isOutdated = earlier[0]?.id !== sessions[0]?.id || earlier.length !== sessions.length;
 
   const cardOf = (session: ScheduledClass, place: number): ReactElement => (

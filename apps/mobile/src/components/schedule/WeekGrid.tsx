@@ -9,6 +9,7 @@ import { useDisciplineLook } from '@contexts/DisciplineLooks';
 import { useWording } from '@contexts/Wording';
 import { useAfterPaint } from '@hooks/useAfterPaint';
 import { useCenter } from '@hooks/useCenter';
+import { useFold } from '@hooks/useFold';
 import { useNow } from '@hooks/useNow';
 import { layOutWeek, offsetOf, type GridBlock } from '@utils/weekLayout';
 
@@ -21,13 +22,12 @@ import { AXIS_WIDTH, GridHours } from './GridHours';
 const MAX_WIDTH = 1024;
 const CHROME_WIDTH = 40 + AXIS_WIDTH;
 const LANE_WIDTH = 44;
-/** The header above the grid and the tab bar below it. */
-const CHROME_HEIGHT = 340;
 
 type Block = GridBlock<ScheduledClass>;
 
-/** The blocks above `fold` change with the tap. Those below it, out of view, follow right after. */
-function useInViewFirst(blocks: Block[], fold: number): Block[] {
+/** The blocks above the fold change with the tap. Those below it, out of view, follow right after. */
+function useInViewFirst(blocks: Block[]): Block[] {
+  const fold = useFold();
   const earlier = useAfterPaint(blocks);
   if (earlier === blocks) return blocks;
   return [
@@ -46,7 +46,7 @@ export function WeekGrid({ monday, sessions }: Props): ReactElement {
   const lookOf = useDisciplineLook();
   const now = useNow(MINUTE);
   const zone = useCenter().time_zone;
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const dayWidth = (Math.min(width, MAX_WIDTH) - CHROME_WIDTH) / 7;
   const maxLanes = Math.max(1, Math.floor(dayWidth / LANE_WIDTH));
   const [sheet, setSheet] = useState<{ title: string; ids: string[] } | null>(null);
@@ -59,7 +59,7 @@ export function WeekGrid({ monday, sessions }: Props): ReactElement {
     () => ({ t, format, lookOf, now, dayWidth }),
     [t, format, lookOf, now, dayWidth],
   );
-  const drawn = useInViewFirst(blocks, height - CHROME_HEIGHT);
+  const drawn = useInViewFirst(blocks);
   const today = daysBetween(monday, localDate(now, zone));
   const nowOffset = today >= 0 && today < 7 ? offsetOf(rows, minuteOfDay(now, zone)) : null;
 
