@@ -4,7 +4,7 @@ import { watch } from '../../apps/server/test/support/cli';
 
 const COORDINATES = { CENTER_LATITUDE: '41.3874', CENTER_LONGITUDE: '2.1686' };
 
-export interface DemoServer {
+interface DemoServer {
   url: string;
   /** All that it has printed, which includes its mail. */
   output(): string;

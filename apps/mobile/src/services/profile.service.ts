@@ -2,7 +2,7 @@ import type { EndpointOutput, Profile, TrainingStats } from '@center/core/contra
 
 import { callApi } from './api';
 
-export type WelcomeMessages = EndpointOutput<'GET /welcome-messages'>;
+type WelcomeMessages = EndpointOutput<'GET /welcome-messages'>;
 
 export const profileService = {
   stats: (): Promise<TrainingStats> => callApi('GET /me/stats'),

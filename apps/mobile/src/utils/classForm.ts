@@ -18,7 +18,7 @@ export const classFormSchema = newClassInput.omit({ starts_at: true }).extend({
 
 export type ClassFormValues = z.input<typeof classFormSchema>;
 export type ClassDraft = z.output<typeof classFormSchema>;
-export type ClassStart = Pick<ClassDraft, 'day' | 'time' | 'repeat_weeks'>;
+type ClassStart = Pick<ClassDraft, 'day' | 'time' | 'repeat_weeks'>;
 
 export type StartProblem = { kind: 'in_the_past' } | { kind: 'skipped'; day: LocalDate };
 

@@ -7,7 +7,7 @@ import { Touchable } from '@components/ui/Touchable';
 import { View } from '@components/ui/View';
 import type { Tone } from '@constants/theme';
 
-export interface ActionTile {
+interface ActionTile {
   icon: IconName;
   tone: Tone;
   label: string;
