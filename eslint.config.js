@@ -50,6 +50,18 @@ export default defineConfig(
   },
   { files: ['apps/mobile/src/**'], ignores: TESTS, rules: forbidImports(noServer) },
   {
+    files: ['apps/mobile/src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+          message: 'Outside a Text, a space crashes a phone. Inside one, use a template string.',
+        },
+      ],
+    },
+  },
+  {
     files: ['apps/mobile/src/{screens,components}/**'],
     plugins: { i18next },
     rules: {

@@ -41,7 +41,6 @@ export function App(): ReactNode {
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
         <StatusBar style="dark" />
         <WordingProvider>
-          {' '}
           <Restored />
           <Toaster />
         </WordingProvider>

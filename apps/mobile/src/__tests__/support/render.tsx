@@ -53,6 +53,12 @@ function answerTheBasics(center: Center, profile: Profile, entitlements: Account
   }
 }
 
+/** Text outside a `Text`, which a browser shows and a phone cannot. */
+function looseText(node, isInText = false): string[] {
+  if (typeof node === 'string') return isInText ? [] : [node];
+  return (node?.children ?? []).flatMap((child) => looseText(child, node.type === 'Text'));
+}
+
 /** A cold start of the whole app at `/app/<link>`, by default as a member with a running plan. */
 export async function renderApp(link: string, options: Options = {}) {
   const { profile: changes, center: centerChanges, entitlements = [MEMBERSHIP], ...rest } = options;
@@ -74,6 +80,7 @@ export async function renderApp(link: string, options: Options = {}) {
     const { profile, locked } = useSessionStore.getState();
     if (profile?.display_name && !locked) expect(listenLive).toHaveBeenCalled();
   });
+  expect([app.toJSON()].flat().flatMap((node) => looseText(node))).toEqual([]);
   return app;
 }
 
