@@ -10,6 +10,7 @@ export interface TouchableProps
   onPress?: () => void;
   /** When the finger lands, which may yet turn out to be a scroll. */
   onPressIn?: () => void;
+  onPressOut?: () => void;
   disabled?: boolean;
   /** The language of its text, where that is not the app's. */
   lang?: string;

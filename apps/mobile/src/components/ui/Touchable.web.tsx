@@ -10,6 +10,7 @@ export function Touchable({
   testID,
   onPress,
   onPressIn,
+  onPressOut,
   disabled,
   ...shared
 }: TouchableProps): ReactElement {
@@ -22,6 +23,7 @@ export function Touchable({
       style={cssOf(style)}
       data-testid={testID}
       onPointerDown={onPressIn}
+      onPointerUp={onPressOut}
       disabled={disabled && !isBusy}
       aria-disabled={disabled}
       onClick={() => disabled || onPress?.()}
