@@ -180,3 +180,21 @@ test('a class is asked for as the finger lands on it', async ({ center, open }) 
   await page.mouse.up();
   await expect(page).toHaveURL(new RegExp(`/classes/${session.id}$`));
 });
+
+test('a long day stays where it was scrolled to when a class is added', async ({
+  center,
+  open,
+}) => {
+  const classes = [];
+  for (let hour = 11; hour < 23; hour += 1) {
+    classes.push(await center.addClass(`2027-03-10T${hour}:00:00+01:00`));
+  }
+  const page = await open(await center.member('Anna'), 'schedule');
+  const card = page.getByTestId(`class-${classes[10].id}`);
+  await card.scrollIntoViewIfNeeded();
+  await expect(card).toBeInViewport();
+
+  const added = await center.addClass('2027-03-10T23:00:00+01:00');
+  await expect(page.getByTestId(`class-${added.id}`)).toBeAttached();
+  await expect(card).toBeInViewport();
+});

@@ -12,6 +12,7 @@ import { tabRoutes } from './table';
 
 const Tabs = createBottomTabNavigator();
 
+/** The tabs that people reach for soonest are drawn ahead first. */
 const DRAWING_ORDER = ['Access', 'Schedule', 'Home', 'Staff', 'Community', 'Profile'];
 
 export function TabNavigator(): ReactElement {

@@ -7,8 +7,8 @@ import { Pill } from '@components/ui/Pill';
 import { SectionTitle } from '@components/ui/SectionTitle';
 import { Text } from '@components/ui/Text';
 import { useWording } from '@contexts/Wording';
+import { useAfterPaint } from '@hooks/useAfterPaint';
 import { useNow } from '@hooks/useNow';
-import { useScreenful } from '@hooks/useScreenful';
 
 import { RosterEntrySheet } from './RosterEntrySheet';
 import { RosterRow } from './RosterRow';
@@ -20,7 +20,8 @@ export function RosterLists({ roster }: { roster: Roster }): ReactElement {
   const now = useNow(MINUTE);
   const [opened, setOpened] = useState<RosterEntry>();
   const { session, attendees, waitlist } = roster;
-  const drawn = useScreenful(attendees, FIRST_SCREENFUL);
+  const drawn =
+    useAfterPaint(attendees).length > 0 ? attendees : attendees.slice(0, FIRST_SCREENFUL);
   const takesAttendance = hasStarted(session, now + ENTRY_BEFORE_START_MS);
   const here = attendees.filter(({ status }) => status === 'attended').length;
   const taken = attendees.length;

@@ -15,6 +15,8 @@ const CARD_HEIGHT = { open: 126, over: 88 };
 /** A browser then neither lays out nor paints the cards that are scrolled away. */
 const SKIPS_OUT_OF_VIEW =
   'web:*:[content-visibility:auto] web:*:[contain-intrinsic-size:auto_7rem]';
+/** Cards that wait to be rewritten are not seen, but keep their height and so the scroll position. */
+const KEEPS_HEIGHT = 'web:[contain-intrinsic-size:auto_0px]';
 const OUTDATED = 'opacity-0 web:[content-visibility:hidden]';
 
 interface Props {
@@ -42,7 +44,9 @@ export function ClassList({ sessions, onPress }: Props): ReactElement {
     <View className="gap-3">
       {inView.map(cardOf)}
       {below.length > 0 && (
-        <View className={`gap-3 ${SKIPS_OUT_OF_VIEW} ${isOutdated ? OUTDATED : ''}`}>
+        <View
+          className={`gap-3 ${SKIPS_OUT_OF_VIEW} ${KEEPS_HEIGHT} ${isOutdated ? OUTDATED : ''}`}
+        >
           {below.map((one, place) => !inView.some(({ id }) => id === one.id) && cardOf(one, place))}
         </View>
       )}
