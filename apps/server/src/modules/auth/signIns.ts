@@ -60,7 +60,7 @@ async function endSignIn({ db }: Context, id: string): Promise<void> {
   await db.delete(signIns).where(eq(signIns.id, id));
 }
 
-export async function signOut(ctx: Context, token: string): Promise<void> {
+export async function endSignInByToken(ctx: Context, token: string): Promise<void> {
   const [id] = ctx.secrets.unseal('sign-out', token);
   if (id) await endSignIn(ctx, id);
 }
