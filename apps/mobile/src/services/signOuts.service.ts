@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { useConnectionStore } from '@stores/connection.store';
 
-import { send } from './transport';
+import { callApi } from './api';
 
 /** Each sign-out that the server has not heard of is a storage key: this, then its token. */
 const UNSENT = 'sign-out:';
@@ -12,8 +12,8 @@ const UNSENT = 'sign-out:';
 let mayHaveUnsent = true;
 
 async function sendSignOut(key: string): Promise<void> {
-  const data = { sign_out_token: key.slice(UNSENT.length) };
-  await send({ method: 'POST', url: '/auth/sign-out', data });
+  const body = { sign_out_token: key.slice(UNSENT.length) };
+  await callApi('POST /auth/sign-out', { body });
   await AsyncStorage.removeItem(key);
 }
 
